@@ -1,0 +1,2 @@
+/** Never rounded: 13.75 stays 13.75. */
+export const formatWeight = (weightKg: number): string => weightKg === 0 ? 'Bodyweight' : `${weightKg} kg`;
