@@ -9,5 +9,5 @@ export const members = sqliteTable('members', {
   isCurrent: integer('is_current', {mode: 'boolean'}).notNull(),
 });
 
-export const ownedByMember = (): NotNull<SQLiteTextBuilderInitial<'member_id', [string, ...string[]], undefined>> =>
+export const ownedByMember = (): NotNull<SQLiteTextBuilderInitial<'member_id', [string, ...string[]], number | undefined>> =>
   text('member_id').notNull().references(() => members.id, {onDelete: 'cascade'});
