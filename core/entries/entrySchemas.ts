@@ -20,7 +20,9 @@ export const tagSchema = positionSchema.extend({
   photoUrl: mediaUrlSchema.optional(),
 });
 
-const noteSchema = textSchema('A note', LIMITS.noteLength);
+export const noteSchema = textSchema('A note', LIMITS.noteLength);
+
+export const entryPhotosSchema = listSchema(photoSchema, 'photos', LIMITS.photosPerEntry).min(1, 'Add at least one photo');
 
 const common = {
   id: idSchema,
@@ -33,11 +35,7 @@ const common = {
 
 const gps = z.object({...common, type: z.enum(GPS_TYPES), routeImageUrl: mediaUrlSchema.optional()});
 const gym = z.object({...common, type: z.literal('gym'), sets: listSchema(gymSetSchema, 'sets', LIMITS.setsPerEntry).default([])});
-const photo = z.object({
-  ...common,
-  type: z.literal('photo'),
-  photos: listSchema(photoSchema, 'photos', LIMITS.photosPerEntry).min(1, 'Add at least one photo'),
-});
+const photo = z.object({...common, type: z.literal('photo'), photos: entryPhotosSchema});
 const shave = z.object({...common, type: z.literal('shave'), shave: shaveSchema});
 const poker = z.object({...common, type: z.literal('poker'), poker: pokerHandSchema});
 
@@ -71,3 +69,4 @@ export type EntrySummary = z.infer<typeof entrySummarySchema>;
 export type FullEntry = z.infer<typeof fullEntrySchema>;
 export type EntryEdit = z.infer<typeof entryEditSchema>;
 export type GpsSummary = Extract<EntrySummary, {distanceM: number}>;
+export type SummaryOf<Type extends EntrySummary['type']> = Extract<EntrySummary, {type: Type}>;

@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {fieldErrorsOf} from '../input/fieldErrors';
+import {findExercises} from './findExercises';
 import {formatWeight} from './formatWeight';
 import {groupByExercise} from './groupByExercise';
 import {gymProgress} from './gymProgress';
@@ -45,4 +46,15 @@ test('progress counts 12 weeks of sessions and sets, and follows each exercise f
   expect(effort).toEqual([{muscleGroup: 'Legs', sets: 4}, {muscleGroup: 'Arms', sets: 1}]);
   expect(trends.map(({name, sessions}) => [name, ...sessions.map(({heaviestKg}) => heaviestKg)]))
     .toEqual([['Curl', 13.75], ['Squat', 50, 60, 80], ['Plank', 0]]);
+});
+
+test.each([
+  ['', ['Squat', 'Développé couché', 'Front squat'], undefined],
+  ['  SQUAT ', ['Squat', 'Front squat'], 'Squat'],
+  ['front   squat', ['Front squat'], 'Front squat'],
+  ['developpe', ['Développé couché'], undefined],
+  ['.*', [], undefined],
+])('typing "%s" finds %j', (typed, names, named) => {
+  const found = findExercises(['Squat', 'Développé couché', 'squat', 'Front squat'].map((name) => ({name, muscleGroup: 'Other'})), typed);
+  expect([found.matches.map(({name}) => name), found.named?.name]).toEqual([names, named]);
 });

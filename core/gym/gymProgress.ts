@@ -1,12 +1,12 @@
 import {subWeeks} from 'date-fns';
 import {entriesOnDays} from '../calendar/entriesOnDays';
 import {localDateOf} from '../calendar/localDate';
-import type {EntrySummary} from '../entries/entrySchemas';
+import type {EntrySummary, SummaryOf} from '../entries/entrySchemas';
 import {MUSCLE_GROUPS, exerciseKey, type GymSet} from './gymSchemas';
 
 export const PROGRESS_WEEKS = 12;
 
-type GymEntry = Extract<EntrySummary, {type: 'gym'}>;
+type GymEntry = SummaryOf<'gym'>;
 
 export type WeekCount = {week: string; sessions: number};
 export type MuscleEffort = {muscleGroup: GymSet['muscleGroup']; sets: number};
