@@ -1,0 +1,25 @@
+import type {ExpoConfig} from 'expo/config';
+
+const APP_ID = process.env.APP_ID ?? 'social.activitytracking.app';
+
+const config: ExpoConfig = {
+  name: 'Activity Tracking Social',
+  slug: 'activity-tracking-social',
+  scheme: 'activitytracking',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {bundleIdentifier: APP_ID},
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {foregroundImage: './assets/mark.png', backgroundColor: '#171717'},
+  },
+  web: {output: 'single', favicon: './assets/icon.png'},
+  plugins: [
+    ['expo-splash-screen', {image: './assets/mark.png', imageWidth: 200, backgroundColor: '#171717'}],
+  ],
+  extra: {apiUrl: process.env.API_URL},
+};
+
+export default config;

@@ -1,0 +1,12 @@
+import type {FC} from 'react';
+import {Pressable, type PressableProps} from 'react-native';
+import {classNames} from '@/utils/classNames';
+
+/** The base of every control: a role, a thumb-sized target, and a sign that it is pressed. */
+export const Tappable: FC<PressableProps> = ({className, ...rest}) => (
+  <Pressable
+    role="button"
+    {...rest}
+    className={classNames('min-h-touch min-w-touch justify-center active:opacity-60', rest.disabled && 'opacity-50', className)}
+  />
+);

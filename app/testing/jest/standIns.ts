@@ -1,0 +1,2 @@
+// Native modules cannot load under Jest; each is replaced here.
+jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);

@@ -1,0 +1,36 @@
+import type {GpsType} from '@journal/core/entries/entryKinds';
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Map: {reveal?: string} | undefined;
+  Journal: undefined;
+};
+
+/** Params hold ids, never records, so that a web link survives a reload. */
+export type StackParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  SignUp: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Entry: {id: string};
+  Settings: undefined;
+  Tracking: {type: GpsType};
+  Summary: undefined;
+  Gym: undefined;
+  PhotoForm: undefined;
+  ShaveForm: undefined;
+  PokerForm: undefined;
+  SavedRoutes: undefined;
+  ConvertRoute: {routeId: string};
+  Progress: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}
