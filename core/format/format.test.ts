@@ -1,7 +1,8 @@
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {formatCount} from './formatCount';
 import {formatDistance} from './formatDistance';
 import {formatDuration} from './formatDuration';
+import {formatDay, formatTime} from './formatInstant';
 
 test.each([
   [0, 'km', '0 m'],
@@ -22,4 +23,12 @@ test.each([[-3, '0:00'], [59.9, '0:59'], [245, '4:05'], [3845, '1:04:05']])('%d 
 test('a count agrees with its noun', () => {
   expect(formatCount(1, 'activity', 'activities')).toBe('1 activity');
   expect(formatCount(1200, 'walk')).toBe('1,200 walks');
+});
+
+test('a day is named in local time, with its year once that has passed', () => {
+  vi.setSystemTime(new Date(2027, 0, 6, 0, 5));
+  const days = [new Date(2027, 0, 6), new Date(2027, 0, 5, 23, 59), new Date(2027, 0, 4), new Date(2020, 4, 9)];
+  expect(days.map((day) => formatDay(day.toISOString()))).toEqual(['Today', 'Yesterday', 'Mon 4 Jan', 'Sat 9 May 2020']);
+  expect(formatTime(new Date(2027, 0, 6, 9, 5))).toBe('09:05');
+  vi.useRealTimers();
 });
