@@ -1,0 +1,47 @@
+import {LIMITS} from '@journal/core/limits';
+import {accountSchema, signInSchema, signUpSchema} from '@journal/core/members/memberSchemas';
+import {z} from 'zod';
+import type {Routes} from '../context';
+import {noContent} from '../http/commonSchemas';
+import {limitPerMinute} from '../http/limitPerMinute';
+import {InvalidFields} from '../http/refusals';
+import {readAccount} from './accountQueries';
+import {memberIdOfCredentials, registerMember} from './passwords';
+import {OPEN_TO_ALL, tokenOf} from './requireSession';
+import {endSession, openSession} from './sessions';
+
+const signedInSchema = z.object({token: z.string(), user: accountSchema});
+
+export const authRoutes: Routes = async (app, {db, signUpsPerMinute}) => {
+  const signUps = limitPerMinute(app, signUpsPerMinute, 'sign-ups');
+  const failedSignIns = limitPerMinute(app, LIMITS.failedSignInsPerMinute, 'failed sign-ins');
+  const admit = async (memberId: string): Promise<z.infer<typeof signedInSchema>> =>
+    ({token: await openSession(db, memberId), user: await readAccount(db, memberId)});
+
+  app.post('/auth/register', {
+    schema: {operationId: 'register', ...OPEN_TO_ALL, body: signUpSchema, response: {200: signedInSchema}},
+  }, async (request, reply) => {
+    await signUps.spend(request, reply);
+    return admit(await registerMember(db, request.body));
+  });
+
+  app.post('/auth/login', {
+    schema: {operationId: 'signIn', ...OPEN_TO_ALL, body: signInSchema, response: {200: signedInSchema}},
+  }, async (request, reply) => {
+    await failedSignIns.check(request, reply);
+    const memberId = await memberIdOfCredentials(db, request.body);
+    if (!memberId) {
+      await failedSignIns.spend(request, reply);
+      // Not a 401, which tells the app that its session has ended.
+      throw new InvalidFields({password: 'The e-mail address or password is wrong'});
+    }
+    // Guesses sent all at once pass the first check together.
+    await failedSignIns.check(request, reply);
+    return admit(memberId);
+  });
+
+  app.post('/auth/logout', {schema: {operationId: 'signOut', response: noContent}}, async (request, reply) => {
+    await endSession(db, tokenOf(request));
+    return reply.code(204).send();
+  });
+};

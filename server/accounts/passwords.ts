@@ -1,0 +1,24 @@
+import type {Credentials} from '@journal/core/members/memberSchemas';
+import {hash, verify} from '@node-rs/argon2';
+import {eq} from 'drizzle-orm';
+import type {Database} from '../db/database';
+import {members} from '../db/schema/members';
+import {InvalidFields} from '../http/refusals';
+
+// The library's algorithm is argon2id; these costs are OWASP's.
+const hashPassword = (password: string): Promise<string> => hash(password, {memoryCost: 19_456, timeCost: 2, parallelism: 1});
+
+export async function registerMember(db: Database, {email, password}: Credentials): Promise<string> {
+  const passwordHash = await hashPassword(password);
+  const [member] = await db.insert(members).values({email, passwordHash}).onConflictDoNothing().returning({id: members.id});
+  if (!member) throw new InvalidFields({email: 'This e-mail address already has an account. Sign in instead.'});
+  return member.id;
+}
+
+export async function memberIdOfCredentials(db: Database, {email, password}: Credentials): Promise<string | undefined> {
+  const [member] = await db.select({id: members.id, passwordHash: members.passwordHash}).from(members).where(eq(members.email, email));
+  if (member?.passwordHash) return await verify(member.passwordHash, password) ? member.id : undefined;
+  // An unknown address takes as long as a wrong password.
+  await hashPassword(password);
+  return undefined;
+}

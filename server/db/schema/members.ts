@@ -1,0 +1,35 @@
+import type {MapStyle, Units} from '@journal/core/members/memberSchemas';
+import {bigint, boolean, doublePrecision, index, integer, pgTable, text, timestamp, uuid} from 'drizzle-orm/pg-core';
+
+export const members = pgTable('members', {
+  id: uuid().primaryKey().defaultRandom(),
+  // Social accounts and the mascot have neither.
+  email: text().unique(),
+  passwordHash: text(),
+  displayName: text().notNull().default('Member'),
+  photoUrl: text(),
+  homeLat: doublePrecision(),
+  homeLng: doublePrecision(),
+  homeCityId: integer(),
+  city: text(),
+  onboardingDone: boolean().notNull().default(false),
+  tourDone: boolean().notNull().default(false),
+  menuGolf: boolean().notNull().default(false),
+  menuGym: boolean().notNull().default(true),
+  units: text().$type<Units>(),
+  mapStyle: text().$type<MapStyle>().notNull().default('standard'),
+  friendsFeed: boolean().notNull().default(true),
+  recordingReminder: boolean().notNull().default(false),
+  /** Grows with each change to the member's history; the changed rows carry the same number. */
+  revision: bigint({mode: 'number'}).notNull().default(0),
+  nextOrdinal: integer().notNull().default(0),
+  createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
+});
+
+export const owned = {ownerId: uuid().notNull().references(() => members.id, {onDelete: 'cascade'})};
+
+export const sessions = pgTable('sessions', {
+  tokenHash: text().primaryKey(),
+  ...owned,
+  createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
+}, (table) => [index().on(table.ownerId)]);

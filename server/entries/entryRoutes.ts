@@ -1,0 +1,25 @@
+import {entryEditSchema, entrySummarySchema, fullEntrySchema, newEntrySchema} from '@journal/core/entries/entrySchemas';
+import type {Routes} from '../context';
+import {idParams, noContent} from '../http/commonSchemas';
+import {PATH_BODY_BYTES} from '../http/validation';
+import {deleteEntry, editEntry, readEntry, saveEntry} from './entryQueries';
+
+export const entryRoutes: Routes = async (app, {db, files}) => {
+  app.post('/entries', {
+    bodyLimit: PATH_BODY_BYTES,
+    schema: {operationId: 'createEntry', body: newEntrySchema, response: {200: entrySummarySchema}},
+  }, (request) => saveEntry(db, request.memberId, request.body));
+
+  app.get('/entries/:id', {
+    schema: {operationId: 'getEntry', params: idParams, response: {200: fullEntrySchema}},
+  }, (request) => readEntry(db, request.memberId, request.params.id));
+
+  app.patch('/entries/:id', {
+    schema: {operationId: 'editEntry', params: idParams, body: entryEditSchema, response: {200: entrySummarySchema}},
+  }, (request) => editEntry(db, request.memberId, request.params.id, request.body));
+
+  app.delete('/entries/:id', {schema: {operationId: 'deleteEntry', params: idParams, response: noContent}}, async (request, reply) => {
+    await deleteEntry({db, files}, request.memberId, request.params.id);
+    return reply.code(204).send();
+  });
+};

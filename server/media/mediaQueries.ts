@@ -1,0 +1,50 @@
+import {mediaIdOf, mediaUrlOf, type Photo} from '@journal/core/media/mediaUrl';
+import {and, eq, inArray, type SQL, sql} from 'drizzle-orm';
+import {withMemberLocked} from '../accounts/withMemberLocked';
+import type {Stores} from '../context';
+import type {Database} from '../db/database';
+import {media, mediaUses} from '../db/schema/media';
+import {members} from '../db/schema/members';
+import {idTaken, InvalidFields, notFound} from '../http/refusals';
+import {cleanPhoto} from './cleanPhoto';
+
+export type MediaReference = {field: string; url: string};
+
+const photoOf = ({id, width, height}: typeof media.$inferSelect): Photo => ({url: mediaUrlOf(id), width, height});
+
+/** Shown by no entry, and not its owner's profile photo. */
+export const IS_UNUSED: SQL = sql`not exists (select from ${mediaUses} where ${mediaUses.mediaId} = ${media.id})
+  and not exists (select from ${members} where ${members.id} = ${media.ownerId} and ${members.photoUrl} = ${mediaUrlOf('')} || ${media.id})`;
+
+/** A repeated upload keeps the first picture, and gives it a fresh stay before it counts as abandoned. */
+export async function storePhoto({db, files}: Stores, ownerId: string, id: string, upload: Buffer): Promise<Photo> {
+  const {jpeg, width, height} = await cleanPhoto(upload);
+  const fileId = await files.write(ownerId, jpeg);
+  const [stored] = await withMemberLocked(db, ownerId, (tx) => tx.insert(media).values({id, ownerId, fileId, width, height})
+    .onConflictDoUpdate({target: media.id, set: {uploadedAt: new Date()}, setWhere: eq(media.ownerId, ownerId)}).returning());
+  if (stored?.fileId !== fileId) await files.remove(ownerId, [fileId]);
+  if (!stored) throw idTaken();
+  return photoOf(stored);
+}
+
+export async function readPhoto({db, files}: Stores, memberId: string, id: string): Promise<Buffer> {
+  const [stored] = await db.select().from(media).where(and(eq(media.id, id), eq(media.ownerId, memberId)));
+  if (!stored) throw notFound('photo');
+  return files.read(stored.ownerId, stored.fileId);
+}
+
+/** The real size of each picture by its URL. Another member's picture is refused just like one that does not exist. */
+export async function requireOwnMedia(tx: Database, ownerId: string, references: MediaReference[]): Promise<Map<string, Photo>> {
+  const ids = references.map(({url}) => mediaIdOf(url));
+  const rows = ids.length ? await tx.select().from(media).where(and(eq(media.ownerId, ownerId), inArray(media.id, ids))) : [];
+  const uploads = new Map(rows.map(photoOf).map((photo) => [photo.url, photo]));
+  const missing = references.filter(({url}) => !uploads.has(url));
+  if (missing.length) throw new InvalidFields(Object.fromEntries(missing.map(({field}) => [field, 'This photo has not been uploaded'])));
+  return uploads;
+}
+
+/** Deletes those of the pictures that nothing shows, and returns the files to remove after the commit. */
+export async function dropUnusedMedia(tx: Database, ids: string[]): Promise<string[]> {
+  const rows = ids.length ? await tx.delete(media).where(and(inArray(media.id, ids), IS_UNUSED)).returning({fileId: media.fileId}) : [];
+  return rows.map(({fileId}) => fileId);
+}

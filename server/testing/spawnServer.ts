@@ -1,0 +1,27 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+
+/** Runs a server script, such as server/testing/serve.ts, until it prints its URL. Rejects with its output if it exits first. */
+export async function spawnServer(script: string, env: Record<string, string> = {}) {
+  const child = spawn(process.execPath, ['--import', 'tsx', script], {env: {...process.env, PORT: '0', ...env}});
+  const exited = once(child, 'close');
+  let output = '';
+  const url = await new Promise<string>((resolve, reject) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (chunk) => {
+        output += chunk;
+        const [, printed] = /(http:\/\/[\w.]+:\d+)\s/.exec(output) ?? [];
+        if (printed) resolve(printed);
+      });
+    }
+    exited.then(([code]) => reject(new Error(`The server exited with ${code}: ${output}`)), reject);
+  });
+
+  /** Resolves with the exit code. */
+  async function stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+    child.kill(signal);
+    return (await exited)[0];
+  }
+
+  return {url, pid: child.pid!, stop, output: () => output};
+}

@@ -1,0 +1,32 @@
+// Drives a test server over HTTP. It imports nothing of the server, so Jest and Playwright can load it.
+
+export type Fault = {
+  /** The member's id or e-mail. Use the e-mail to reach sign-up and sign-in too. */
+  member: string;
+  /** fail answers 500; unauthorized 401; slow waits first; loseReply does the work and then cuts the connection. */
+  mode: 'fail' | 'unauthorized' | 'slow' | 'loseReply';
+  /** Only calls whose "METHOD /api/path?query" holds this text, such as "POST /api/entries" or "page=2". */
+  call?: string;
+  /** How many calls it hits; without it, all until cleared. */
+  times?: number;
+  delayMs?: number;
+};
+
+export type TestMember = {id: string; email: string; password: string; token: string};
+
+async function post(url: string, body: unknown) {
+  const response = await fetch(url, {method: 'POST', headers: {'content-type': 'application/json'}, body: JSON.stringify(body)});
+  if (!response.ok) throw new Error(`${url} answered ${response.status}: ${await response.text()}`);
+  return response.json();
+}
+
+export async function signUp(serverUrl: string, email = `member-${Math.random().toString(36).slice(2)}@example.com`): Promise<TestMember> {
+  const password = 'correct horse';
+  const {token, user} = await post(`${serverUrl}/api/auth/register`, {email, password});
+  return {id: user.id, email, password, token};
+}
+
+export const setFault = (serverUrl: string, fault: Fault) => post(`${serverUrl}/testing/faults`, fault);
+
+/** Also lets go of the calls that a slow fault is holding. */
+export const clearFaults = (serverUrl: string, member: string) => post(`${serverUrl}/testing/faults/clear`, {member});
