@@ -18,6 +18,8 @@ const config: ExpoConfig = {
   web: {output: 'single', favicon: './assets/icon.png'},
   plugins: [
     ['expo-splash-screen', {image: './assets/mark.png', imageWidth: 200, backgroundColor: '#171717'}],
+    ['expo-image-picker', {photosPermission: 'Add photos to your entries and profile.', cameraPermission: false, microphonePermission: false}],
+    ['expo-secure-store', {faceIDPermission: false}],
   ],
   extra: {apiUrl: process.env.API_URL},
 };

@@ -18,12 +18,13 @@ const projectFor = (platform) => {
       preset.transformIgnorePatterns[0].replace('.pnpm|', 'nativewind|tinyqueue|'),
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    setupFilesAfterEnv: ['<rootDir>/testing/jest/standIns.ts', '<rootDir>/testing/jest/nativeStyles.ts'],
+    setupFilesAfterEnv: ['standIns', 'storageStandIns', 'nativeStyles'].map((name) => `<rootDir>/testing/jest/${name}.ts`),
   };
 };
 
 module.exports = {
   projects: ['ios', 'android'].map(projectFor),
   globalSetup: '<rootDir>/testing/jest/globalSetup.js',
+  globalTeardown: '<rootDir>/testing/jest/globalTeardown.js',
   testTimeout: 120_000,
 };

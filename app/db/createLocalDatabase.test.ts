@@ -30,5 +30,5 @@ test('a write made while a transaction is open is not rolled back with it', asyn
 test('data from a newer version is left alone', async () => {
   const file = new SqliteFile();
   await (await file.open()).execAsync('pragma user_version = 999');
-  await expect(idsIn(createLocalDatabase(file.open))).rejects.toThrow('newer version');
+  await expect(idsIn(createLocalDatabase(file.open))).rejects.toMatchObject({cause: {message: expect.stringContaining('newer version')}});
 });

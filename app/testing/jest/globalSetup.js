@@ -1,6 +1,7 @@
 const {mkdtempSync, readFileSync, rmSync, writeFileSync} = require('node:fs');
 const {tmpdir} = require('node:os');
 const path = require('node:path');
+const {spawnServer} = require('../../../server/testing/spawnServer');
 const tailwind = require('@tailwindcss/postcss');
 const postcss = require('postcss');
 const {compile} = require('react-native-css/compiler');
@@ -15,5 +16,7 @@ async function compileNativeStyles() {
 }
 
 module.exports = async () => {
-  await compileNativeStyles();
+  const [server] = await Promise.all([spawnServer(path.resolve(module.path, '../../../server/testing/serve.ts')), compileNativeStyles()]);
+  process.env.API_URL = server.url;
+  globalThis.testServer = server;
 };

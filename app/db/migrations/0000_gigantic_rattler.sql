@@ -1,3 +1,11 @@
+CREATE TABLE `bookmarks` (
+	`member_id` text NOT NULL,
+	`key` text NOT NULL,
+	`value` text NOT NULL,
+	PRIMARY KEY(`member_id`, `key`),
+	FOREIGN KEY (`member_id`) REFERENCES `members`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `entry_tracks` (
 	`member_id` text NOT NULL,
 	`entry_id` text NOT NULL,
