@@ -1,0 +1,52 @@
+import type {Area} from '../geo/fitView';
+import {overlaps} from './box';
+import {drawTile} from './drawTile';
+import type {IsTimeUp, Route, RouteLine} from './route';
+import type {Piece, Shape} from './Shape';
+import {Tile} from './Tile';
+
+const WORLD = {left: 0, top: 0, right: 1, bottom: 1};
+const SHAPES_PER_STEP = 16;
+
+/** What one call wants: the lines of the tiles at a depth that lie in any of the boxes. */
+export type LineSearch = {boxes: Area[]; depth: number; isTimeUp: IsTimeUp; found: RouteLine[]};
+
+let layerCount = 0;
+
+/** A fixed set of routes of one kind, drawn together. */
+export class Layer {
+  private readonly id = `routes-${layerCount++}`;
+  private readonly pieces: Piece[] = [];
+  private readonly root = new Tile(WORLD, 0, this.pieces);
+  private decoded = 0;
+
+  constructor(readonly kind: Route['type'], readonly shapes: readonly Shape[]) {}
+
+  /** Adds the layer's lines to the search; false if time ran out. */
+  collect(search: LineSearch): boolean {
+    while (this.decoded < this.shapes.length) {
+      if (this.decoded % SHAPES_PER_STEP === 0 && search.isTimeUp()) return false;
+      this.shapes[this.decoded++]!.pieces().forEach((piece) => this.pieces.push(piece));
+    }
+    return this.collectFrom(this.root, search);
+  }
+
+  private collectFrom(tile: Tile, search: LineSearch): boolean {
+    const isWanted = (box: Area): boolean => search.boxes.some((wanted) => overlaps(wanted, box));
+    if (!isWanted(tile.box)) return true;
+    if (tile.depth < search.depth) {
+      if (!tile.isSplit && search.isTimeUp()) return false;
+      return tile.split().every((quarter) => this.collectFrom(quarter, search));
+    }
+    if (!tile.lines) {
+      const edges = tile.visibleEdges(search.isTimeUp);
+      if (!edges || search.isTimeUp()) return false;
+      const across = 2 ** tile.depth;
+      tile.lines = drawTile(edges, tile.box, this.kind, `${this.id}/${tile.depth}/${tile.box.left * across}/${tile.box.top * across}`);
+    }
+    for (const {line, box} of tile.lines) {
+      if (isWanted(box)) search.found.push(line);
+    }
+    return true;
+  }
+}

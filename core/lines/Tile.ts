@@ -1,0 +1,75 @@
+import type {Area} from '../geo/fitView';
+import {overlaps} from './box';
+import type {PlacedLine} from './drawTile';
+import type {IsTimeUp} from './route';
+import type {Piece} from './Shape';
+import {Sieve} from './Sieve';
+
+/** At this depth a cell is a few metres, about the error of GPS, so repeats of a street fall into the same few cells. */
+const STREET_DEPTH = 14;
+/** So few pieces are sieved quicker than they are shared out. */
+const FEW_PIECES = 256;
+const PIECES_PER_STEP = 128;
+
+/** A square of the quadtree over one layer's routes. Everything in it is worked out when first needed, and kept. */
+export class Tile {
+  lines?: PlacedLine[];
+  private quarters?: Tile[];
+  private edges?: number[];
+  private sieve?: Sieve;
+  private offered = 0;
+
+  constructor(readonly box: Area, readonly depth: number, readonly pieces: readonly Piece[]) {}
+
+  get isSplit(): boolean {
+    return this.quarters !== undefined;
+  }
+
+  /** The quarters that any route passes near. */
+  split(): Tile[] {
+    if (this.quarters) return this.quarters;
+    const {left, top, right, bottom} = this.box;
+    const x = (left + right) / 2;
+    const y = (top + bottom) / 2;
+    const boxes = [
+      {left, top, right: x, bottom: y}, {left: x, top, right, bottom: y},
+      {left, top: y, right: x, bottom}, {left: x, top: y, right, bottom},
+    ];
+    return this.quarters = boxes
+      .map((box) => new Tile(box, this.depth + 1, this.pieces.filter((piece) => overlaps(piece, box))))
+      .filter(({pieces}) => pieces.length);
+  }
+
+  /**
+   * The edges that add ink to this tile, or nothing if time ran out.
+   * Years of repeats are sieved once, at street depth; the wider tiles above sieve only what their quarters kept.
+   */
+  visibleEdges(isTimeUp: IsTimeUp): number[] | undefined {
+    if (this.edges) return this.edges;
+    const isDone = this.depth >= STREET_DEPTH || this.pieces.length <= FEW_PIECES ? this.sievePieces(isTimeUp) : this.sieveQuarters(isTimeUp);
+    if (!isDone) return undefined;
+    this.edges = this.sieve?.kept ?? [];
+    this.sieve = undefined;
+    return this.edges;
+  }
+
+  private sievePieces(isTimeUp: IsTimeUp): boolean {
+    const sieve = this.sieve ??= new Sieve(this.box);
+    while (this.offered < this.pieces.length) {
+      if (this.offered % PIECES_PER_STEP === 0 && isTimeUp()) return false;
+      sieve.offerPiece(this.pieces[this.offered++]!);
+    }
+    return true;
+  }
+
+  private sieveQuarters(isTimeUp: IsTimeUp): boolean {
+    if (!this.isSplit && isTimeUp()) return false;
+    const quarters = this.split();
+    for (let quarter; (quarter = quarters[this.offered]); this.offered++) {
+      const edges = quarter.visibleEdges(isTimeUp);
+      if (!edges || isTimeUp()) return false;
+      (this.sieve ??= new Sieve(this.box)).offerQuarter(edges, quarter.box);
+    }
+    return true;
+  }
+}

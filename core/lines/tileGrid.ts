@@ -1,0 +1,16 @@
+export const TILE_PX = 512;
+
+/** A tile is this many cells across. A cell is narrower than a line, so what passes through an inked cell is already drawn. */
+export const GRID = 256;
+
+/** Edges are flat lists of numbers: start x and y, end x and y (in cells from the tile's corner), and their route's reach. */
+export const EDGE_FIELDS = 5;
+
+export const cellAt = (x: number, y: number): number => (y | 0) * GRID + (x | 0);
+
+/** How many equal steps take an edge through its cells without a jump of more than `cells`. */
+export function stepsAlong(dx: number, dy: number, cells: number): number {
+  const across = dx < 0 ? -dx : dx;
+  const down = dy < 0 ? -dy : dy;
+  return ((across > down ? across : down) / cells | 0) + 1;
+}
