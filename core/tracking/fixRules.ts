@@ -10,11 +10,10 @@ const TOP_SPEED_M_PER_MS = 60_000 / 3_600_000;
 const ROUNDING_M = 1e-6;
 
 /** A receiver with no position reports 0,0 or a negative accuracy. */
-export function isTrustworthy({lat, lng, t, accuracyM}: Fix): boolean {
-  const isPlace = Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0);
-  const accuracy = accuracyM ?? 0;
-  return isPlace && Number.isFinite(t) && accuracy >= 0 && accuracy <= WORST_ACCURACY_M;
-}
+export const isPlace = ({lat, lng, accuracyM}: Fix): boolean =>
+  Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0) && (accuracyM ?? 0) >= 0;
+
+export const isTrustworthy = (fix: Fix): boolean => isPlace(fix) && Number.isFinite(fix.t) && (fix.accuracyM ?? 0) <= WORST_ACCURACY_M;
 
 /** The length of the step, or null if nobody could have made it in the time. */
 export function stepLength(from: Fix, to: Fix): number | null {
