@@ -44,3 +44,39 @@ CREATE TABLE `photo_copies` (
 	`kept_at` integer NOT NULL,
 	FOREIGN KEY (`member_id`) REFERENCES `members`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+CREATE TABLE `session_points` (
+	`session_id` text NOT NULL,
+	`seq` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL,
+	`t` real NOT NULL,
+	`accuracy_m` real,
+	`segment` integer NOT NULL,
+	PRIMARY KEY(`session_id`, `seq`),
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `session_sets` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`id` text NOT NULL,
+	`gym_set` text NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `session_tags` (
+	`seq` integer PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`tag` text NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`member_id` text NOT NULL,
+	`session` text NOT NULL,
+	FOREIGN KEY (`member_id`) REFERENCES `members`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sessions_member_id_unique` ON `sessions` (`member_id`);
