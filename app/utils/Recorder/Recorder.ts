@@ -22,7 +22,7 @@ type RecorderNeeds = {
   store: AtomStore;
   db: LocalDatabase;
   memberIdAtom: Atom<string | null>;
-  logbook: Logbook;
+  logbook: Pick<Logbook, 'saveEntry'>;
   newId: () => string;
 };
 
@@ -171,6 +171,7 @@ export class Recorder {
     return this.inTurn(async () => {
       // A late tap or tick after Save changes nothing, but a tag or set must never vanish without a word.
       if (!this.session && !write) return;
+      await this.storeFixes();
       const found = this.afterRelaunch(this.open());
       const session = {...found, ...markAlive(found, now)};
       await this.commit({...session, ...edit(session, now)}, write && ((tx) => write(tx, session.id)));
@@ -194,7 +195,8 @@ export class Recorder {
     this.unstored = session.state === 'running' ? overflow : [];
     if (!this.unstored[0]) return;
     // The entry is full: it is saved, and the outing goes on in a new one.
-    await this.handOver(this.open(), startSession(this.needs.newId(), session.type, this.unstored[0].t));
+    const {t} = this.unstored[0];
+    await this.handOver({...this.open(), state: 'finishing', aliveAt: t}, startSession(this.needs.newId(), session.type, t));
     await this.storeFixes();
   }
 
