@@ -4,9 +4,11 @@ import fastify, {type FastifyInstance} from 'fastify';
 import {accountRoutes} from './accounts/accountRoutes';
 import {authRoutes} from './accounts/authRoutes';
 import {requireSession} from './accounts/requireSession';
+import {achievementRoutes} from './achievements/achievementRoutes';
 import type {Routes, ServerContext} from './context';
 import {entryRoutes} from './entries/entryRoutes';
 import {historyRoutes} from './history/historyRoutes';
+import {installBrowserRules} from './http/browserRules';
 import {installOpenApi} from './http/openApi';
 import {replyWithError} from './http/replyWithError';
 import {installValidation} from './http/validation';
@@ -23,6 +25,7 @@ const API_ROUTES: Routes[] = [
   historyRoutes,
   savedRouteRoutes,
   mediaRoutes,
+  achievementRoutes,
 ];
 
 export async function buildApp(context: ServerContext): Promise<FastifyInstance> {
@@ -39,6 +42,7 @@ export async function buildApp(context: ServerContext): Promise<FastifyInstance>
   app.setErrorHandler(replyWithError);
   installValidation(app);
   await installOpenApi(app);
+  await installBrowserRules(app, context);
   await app.register(compress, {globalDecompression: false});
   await app.register(rateLimit, {global: false});
   await installWebApp(app, context);

@@ -10,7 +10,7 @@ export type ServerContext = Stores & {
   basemapFile?: string;
   webAppDir?: string;
   /** Addresses of the proxies whose X-Forwarded-For is believed. */
-  trustedProxies?: string;
+  trustedProxies?: string[];
   /** Browser origins, besides our own, that may call the API. */
   corsOrigins?: string[];
   logLevel: LogLevel;

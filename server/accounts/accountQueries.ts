@@ -30,7 +30,8 @@ export async function editAccount({db, files}: Stores, memberId: string, {home, 
   return readAccount(db, memberId);
 }
 
-export async function deleteAccount({db, files}: Stores, memberId: string): Promise<void> {
-  await db.delete(members).where(eq(members.id, memberId));
+/** The files go before the commit: once the member is gone, nobody could retry and no sweep would find them. */
+export const deleteAccount = ({db, files}: Stores, memberId: string): Promise<void> => withMemberLocked(db, memberId, async (tx) => {
+  await tx.delete(members).where(eq(members.id, memberId));
   await files.removeOwner(memberId);
-}
+});

@@ -1,13 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {mkdir, open, readFile, rm, writeFile} from 'node:fs/promises';
-import {join} from 'node:path';
-
-async function syncFolder(path: string): Promise<void> {
-  // Windows cannot open a folder, and journals its entries by itself.
-  if (process.platform === 'win32') return;
-  const folder = await open(path, 'r');
-  await folder.sync().finally(() => folder.close());
-}
+import {existsSync} from 'node:fs';
+import {mkdir, readdir, readFile, rm, stat, writeFile} from 'node:fs/promises';
+import {basename, join} from 'node:path';
+import {syncToDisk} from '../syncToDisk';
 
 /** Pictures on disk, a folder for each member. A file is written before its row and removed after it. */
 export class MediaFiles {
@@ -17,9 +12,9 @@ export class MediaFiles {
   async write(ownerId: string, jpeg: Buffer): Promise<string> {
     const fileId = randomUUID();
     const folder = join(this.root, ownerId);
-    if (await mkdir(folder, {recursive: true})) await syncFolder(this.root);
+    if (await mkdir(folder, {recursive: true})) await syncToDisk(this.root);
     await writeFile(this.pathOf(ownerId, fileId), jpeg, {flush: true});
-    await syncFolder(folder);
+    await syncToDisk(folder);
     return fileId;
   }
 
@@ -27,8 +22,21 @@ export class MediaFiles {
     return readFile(this.pathOf(ownerId, fileId));
   }
 
+  async list(ownerId: string): Promise<string[]> {
+    const folder = join(this.root, ownerId);
+    const names = existsSync(folder) ? await readdir(folder) : [];
+    return names.filter((name) => name.endsWith('.jpg')).map((name) => basename(name, '.jpg'));
+  }
+
   async remove(ownerId: string, fileIds: string[]): Promise<void> {
     await Promise.all(fileIds.map((fileId) => rm(this.pathOf(ownerId, fileId), {force: true})));
+  }
+
+  async removeIfOlder(ownerId: string, fileIds: string[], cutoff: Date): Promise<void> {
+    for (const fileId of fileIds) {
+      const isOlder = await stat(this.pathOf(ownerId, fileId)).then(({mtime}) => mtime < cutoff, () => false);
+      if (isOlder) await this.remove(ownerId, [fileId]);
+    }
   }
 
   removeOwner(ownerId: string): Promise<void> {

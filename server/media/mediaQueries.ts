@@ -10,7 +10,7 @@ import {cleanPhoto} from './cleanPhoto';
 
 export type MediaReference = {field: string; url: string};
 
-const photoOf = ({id, width, height}: typeof media.$inferSelect): Photo => ({url: mediaUrlOf(id), width, height});
+const photoOf = ({id, width, height}: typeof media.$inferInsert): Photo => ({url: mediaUrlOf(id), width, height});
 
 /** Shown by no entry, and not its owner's profile photo. */
 export const IS_UNUSED: SQL = sql`not exists (select from ${mediaUses} where ${mediaUses.mediaId} = ${media.id})
@@ -19,12 +19,15 @@ export const IS_UNUSED: SQL = sql`not exists (select from ${mediaUses} where ${m
 /** A repeated upload keeps the first picture, and gives it a fresh stay before it counts as abandoned. */
 export async function storePhoto({db, files}: Stores, ownerId: string, id: string, upload: Buffer): Promise<Photo> {
   const {jpeg, width, height} = await cleanPhoto(upload);
-  const fileId = await files.write(ownerId, jpeg);
-  const [stored] = await withMemberLocked(db, ownerId, (tx) => tx.insert(media).values({id, ownerId, fileId, width, height})
-    .onConflictDoUpdate({target: media.id, set: {uploadedAt: new Date()}, setWhere: eq(media.ownerId, ownerId)}).returning());
-  if (stored?.fileId !== fileId) await files.remove(ownerId, [fileId]);
-  if (!stored) throw idTaken();
-  return photoOf(stored);
+  return withMemberLocked(db, ownerId, async (tx) => {
+    const [held] = await tx.update(media).set({uploadedAt: new Date()}).where(eq(media.id, id)).returning();
+    if (held && held.ownerId !== ownerId) throw idTaken();
+    if (held) return photoOf(held);
+    // Written under the lock, so that an account deleted meanwhile leaves no file behind.
+    const stored = {id, ownerId, fileId: await files.write(ownerId, jpeg), width, height};
+    await tx.insert(media).values(stored);
+    return photoOf(stored);
+  });
 }
 
 export async function readPhoto({db, files}: Stores, memberId: string, id: string): Promise<Buffer> {

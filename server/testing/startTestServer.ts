@@ -5,16 +5,27 @@ import {PGlite} from '@electric-sql/pglite';
 import {buildApp} from '../buildApp';
 import type {ServerContext} from '../context';
 import {migrateEmbedded} from '../db/openEmbedded';
+import {openPostgres} from '../db/openPostgres';
 import {MediaFiles} from '../media/MediaFiles';
 import {installFaultSwitch} from './faultSwitch';
+import {createScratchPostgres, TEST_DATABASE_URL} from './scratchPostgres';
+import {installSeeding} from './seeding';
 
-/** The real server on an empty in-memory database, with the fault switch and no limit on sign-ups. */
+async function openEmptyDatabase() {
+  if (!TEST_DATABASE_URL) return migrateEmbedded(new PGlite());
+  const {url, drop} = await createScratchPostgres();
+  const {db, close} = await openPostgres(url);
+  return {db, close: () => close().then(drop)};
+}
+
+/** The real server on an empty database (in memory unless TEST_DATABASE_URL is set), with the fault switch and no limit on sign-ups. */
 export async function startTestServer({port = 0, ...overrides}: Partial<ServerContext> & {port?: number} = {}) {
-  const {db, close} = await migrateEmbedded(new PGlite());
+  const {db, close} = await openEmptyDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'journal-media-'));
   const files = new MediaFiles(mediaDir);
   const app = await buildApp({db, files, signUpsPerMinute: Number.MAX_SAFE_INTEGER, logLevel: 'error', ...overrides});
   installFaultSwitch(app, db);
+  installSeeding(app, db);
   const url = await app.listen({port, host: '127.0.0.1'});
 
   async function stop() {

@@ -30,3 +30,14 @@ export const setFault = (serverUrl: string, fault: Fault) => post(`${serverUrl}/
 
 /** Also lets go of the calls that a slow fault is holding. */
 export const clearFaults = (serverUrl: string, member: string) => post(`${serverUrl}/testing/faults/clear`, {member});
+
+/** Gives the member a history like the demo's: that many outings, and some indoor entries among them. */
+export const seedHistory = (serverUrl: string, member: {id: string}, history: {outings: number; seed?: number}) =>
+  post(`${serverUrl}/testing/history`, {memberId: member.id, ...history});
+
+/** Gives the member these new entries, each as `POST /entries` takes it. */
+export async function seedEntries(serverUrl: string, member: {id: string}, entries: unknown[]) {
+  for (let from = 0; from < entries.length; from += 100) {
+    await post(`${serverUrl}/testing/entries`, {memberId: member.id, entries: entries.slice(from, from + 100)});
+  }
+}
