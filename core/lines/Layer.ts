@@ -1,8 +1,9 @@
 import type {Area} from '../geo/fitView';
 import {overlaps} from './box';
 import {drawTile} from './drawTile';
+import type {PieceStore} from './PieceStore';
 import type {IsTimeUp, Route, RouteLine} from './route';
-import type {Piece, Shape} from './Shape';
+import type {Shape} from './Shape';
 import {Tile} from './Tile';
 
 const WORLD = {left: 0, top: 0, right: 1, bottom: 1};
@@ -16,17 +17,19 @@ let layerCount = 0;
 /** A fixed set of routes of one kind, drawn together. */
 export class Layer {
   private readonly id = `routes-${layerCount++}`;
-  private readonly pieces: Piece[] = [];
-  private readonly root = new Tile(WORLD, 0, this.pieces);
+  private readonly pieces: number[] = [];
+  private readonly root: Tile;
   private decoded = 0;
 
-  constructor(readonly kind: Route['type'], readonly shapes: readonly Shape[]) {}
+  constructor(readonly kind: Route['type'], readonly shapes: readonly Shape[], store: PieceStore) {
+    this.root = new Tile(WORLD, 0, this.pieces, store);
+  }
 
   /** Adds the layer's lines to the search; false if time ran out. */
   collect(search: LineSearch): boolean {
     while (this.decoded < this.shapes.length) {
       if (this.decoded % SHAPES_PER_STEP === 0 && search.isTimeUp()) return false;
-      this.shapes[this.decoded++]!.pieces().forEach((piece) => this.pieces.push(piece));
+      this.shapes[this.decoded++]!.listPieces(this.pieces);
     }
     return this.collectFrom(this.root, search);
   }

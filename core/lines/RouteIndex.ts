@@ -3,6 +3,7 @@ import {latToY, lngToX, MAX_ZOOM, type Viewport, worldWidthPx} from '../geo/merc
 import type {Position} from '../geo/position';
 import {boxesAround} from './box';
 import {Layer, type LineSearch} from './Layer';
+import {PieceStore} from './PieceStore';
 import type {IsTimeUp, Route, RouteChoice, RouteLine} from './route';
 import {Shape} from './Shape';
 
@@ -17,27 +18,30 @@ const PRESS_PX = 12;
 const NEAR_MISS_PX = 22;
 
 /** The layers that draw these shapes: those of `before` that still hold, and one for the rest. */
-function layersFor(kind: Route['type'], shapes: Shape[], before: Layer[]): Layer[] {
+function layersFor(kind: Route['type'], shapes: Shape[], before: Layer[], store: PieceStore): Layer[] {
+  if (!shapes.length) return [];
   const rest = new Set(shapes);
   const [settled, recent] = before;
   const isIntact = (layer: Layer): boolean => layer.shapes.every((shape) => rest.has(shape));
-  if (!settled || !isIntact(settled) || shapes.length - settled.shapes.length > MOST_RECENT) return shapes.length ? [new Layer(kind, shapes)] : [];
+  if (!settled || !isIntact(settled) || shapes.length - settled.shapes.length > MOST_RECENT) return [new Layer(kind, shapes, store)];
   for (const shape of settled.shapes) rest.delete(shape);
   if (!rest.size) return [settled];
-  return [settled, recent?.shapes.length === rest.size && isIntact(recent) ? recent : new Layer(kind, Array.from(rest))];
+  return [settled, recent?.shapes.length === rest.size && isIntact(recent) ? recent : new Layer(kind, Array.from(rest), store)];
 }
 
 /** Works out which lines draw a history's routes in a view. It does no work until asked, and keeps what it has done. */
 export class RouteIndex {
-  private shapes = new Map<string, Shape>();
-  private layers: Layer[] = [];
+  private readonly store: PieceStore;
+  private readonly shapes = new Map<string, Shape>();
+  private readonly layers: Layer[];
   private chosen?: {ids: ReadonlySet<string>; layers: Layer[]};
 
   /** Work on the routes that `previous` also has is carried over, and their lines keep their identity. */
   constructor(routes: readonly Route[], previous?: RouteIndex) {
+    this.store = previous?.store ?? new PieceStore();
     for (const route of routes) {
       const known = previous?.shapes.get(route.id);
-      this.shapes.set(route.id, known?.isShapeOf(route) ? known : new Shape(route));
+      this.shapes.set(route.id, known?.isShapeOf(route) ? known : new Shape(route, this.store));
     }
     this.layers = this.arrange(undefined, previous?.layers);
     if (previous?.chosen) this.chosen = {ids: previous.chosen.ids, layers: this.arrange(previous.chosen.ids, previous.chosen.layers)};
@@ -87,6 +91,6 @@ export class RouteIndex {
   private arrange(ids: RouteChoice['ids'], before: Layer[] = []): Layer[] {
     const shapes = this.shapesOf(ids);
     return KINDS.flatMap((kind) =>
-      layersFor(kind, shapes.filter(({route}) => route.type === kind), before.filter((layer) => layer.kind === kind)));
+      layersFor(kind, shapes.filter(({route}) => route.type === kind), before.filter((layer) => layer.kind === kind), this.store));
   }
 }

@@ -1,5 +1,5 @@
 import type {Area} from '../geo/fitView';
-import type {Piece} from './Shape';
+import {NEXT, POINTS, REACH} from './PieceStore';
 import {cellAt, EDGE_FIELDS, GRID, stepsAlong} from './tileGrid';
 
 /** Clipped edges stay just inside the tile, so no cell is ever out of range. */
@@ -17,14 +17,15 @@ export class Sieve {
 
   constructor(private readonly tile: Area) {}
 
-  offerPiece({xy, from, to, reach}: Piece): void {
+  offerPiece(numbers: Float64Array, piece: number): void {
     const {left, top, right} = this.tile;
     const scale = GRID / (right - left);
-    let ax = (xy[from]! - left) * scale;
-    let ay = (xy[from + 1]! - top) * scale;
-    for (let at = from + 2; at < to; at += 2) {
-      const bx = (xy[at]! - left) * scale;
-      const by = (xy[at + 1]! - top) * scale;
+    const reach = numbers[piece + REACH]!;
+    let ax = (numbers[piece + POINTS]! - left) * scale;
+    let ay = (numbers[piece + POINTS + 1]! - top) * scale;
+    for (let at = piece + POINTS + 2, end = numbers[piece + NEXT]!; at < end; at += 2) {
+      const bx = (numbers[at]! - left) * scale;
+      const by = (numbers[at + 1]! - top) * scale;
       if (ax > LOW && ax < HIGH && ay > LOW && ay < HIGH && bx > LOW && bx < HIGH && by > LOW && by < HIGH) this.offer(ax, ay, bx, by, reach);
       else if (mayCross(ax, bx) && mayCross(ay, by)) this.clip(ax, ay, bx, by, reach);
       ax = bx;

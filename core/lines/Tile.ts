@@ -1,8 +1,7 @@
 import type {Area} from '../geo/fitView';
-import {overlaps} from './box';
 import type {PlacedLine} from './drawTile';
+import {BOTTOM, LEFT, type PieceStore, RIGHT, TOP} from './PieceStore';
 import type {IsTimeUp} from './route';
-import type {Piece} from './Shape';
 import {Sieve} from './Sieve';
 
 /** At this depth a cell is a few metres, about the error of GPS, so repeats of a street fall into the same few cells. */
@@ -19,7 +18,7 @@ export class Tile {
   private sieve?: Sieve;
   private offered = 0;
 
-  constructor(readonly box: Area, readonly depth: number, readonly pieces: readonly Piece[]) {}
+  constructor(readonly box: Area, readonly depth: number, private readonly pieces: readonly number[], private readonly store: PieceStore) {}
 
   get isSplit(): boolean {
     return this.quarters !== undefined;
@@ -31,13 +30,27 @@ export class Tile {
     const {left, top, right, bottom} = this.box;
     const x = (left + right) / 2;
     const y = (top + bottom) / 2;
-    const boxes = [
-      {left, top, right: x, bottom: y}, {left: x, top, right, bottom: y},
-      {left, top: y, right: x, bottom}, {left: x, top: y, right, bottom},
-    ];
-    return this.quarters = boxes
-      .map((box) => new Tile(box, this.depth + 1, this.pieces.filter((piece) => overlaps(piece, box))))
-      .filter(({pieces}) => pieces.length);
+    const {pieces, store: {numbers}} = this;
+    const [northWest, northEast, southWest, southEast]: [number[], number[], number[], number[]] = [[], [], [], []];
+    for (let index = 0; index < pieces.length; index++) {
+      const piece = pieces[index]!;
+      const isWest = numbers[piece + LEFT]! < x;
+      const isEast = numbers[piece + RIGHT]! >= x;
+      if (numbers[piece + TOP]! < y) {
+        if (isWest) northWest.push(piece);
+        if (isEast) northEast.push(piece);
+      }
+      if (numbers[piece + BOTTOM]! >= y) {
+        if (isWest) southWest.push(piece);
+        if (isEast) southEast.push(piece);
+      }
+    }
+    return this.quarters = [
+      new Tile({left, top, right: x, bottom: y}, this.depth + 1, northWest, this.store),
+      new Tile({left: x, top, right, bottom: y}, this.depth + 1, northEast, this.store),
+      new Tile({left, top: y, right: x, bottom}, this.depth + 1, southWest, this.store),
+      new Tile({left: x, top: y, right, bottom}, this.depth + 1, southEast, this.store),
+    ].filter((quarter) => quarter.pieces.length);
   }
 
   /**
@@ -57,7 +70,7 @@ export class Tile {
     const sieve = this.sieve ??= new Sieve(this.box);
     while (this.offered < this.pieces.length) {
       if (this.offered % PIECES_PER_STEP === 0 && isTimeUp()) return false;
-      sieve.offerPiece(this.pieces[this.offered++]!);
+      sieve.offerPiece(this.store.numbers, this.pieces[this.offered++]!);
     }
     return true;
   }

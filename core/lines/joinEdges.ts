@@ -46,13 +46,15 @@ export function joinEdges(edges: readonly number[]): Knot[] {
     const dx = stops[1]!.x - start.x;
     const dy = stops[1]!.y - start.y;
     const steps = stepsAlong(dx, dy, 1);
-    for (let step = 0; step <= steps; step++) {
-      const x = start.x + dx * step / steps;
-      const y = start.y + dy * step / steps;
+    let previous = 0;
+    for (let step = 0, x = start.x, y = start.y; step <= steps; step++, x += dx / steps, y += dy / steps) {
       const cell = cellAt(x, y);
-      const other = lastThrough[cell] ? stopsOfEdges[lastThrough[cell] - 1] : undefined;
+      const through = lastThrough[cell]!;
       lastThrough[cell] = edge + 1;
-      if (!other || !unite(other[0]!, start)) continue;
+      if (!through || through === previous) continue;
+      previous = through;
+      const other = stopsOfEdges[through - 1]!;
+      if (!unite(other[0]!, start)) continue;
       const meeting = knotAt(x, y, 0);
       unite(start, meeting);
       stops.push(meeting);
