@@ -44,6 +44,8 @@ export default defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, even when there are none.
+  {files: ['e2e/**'], rules: {'no-empty-pattern': 'off'}},
   banImports(['core/**'], ['@journal/*', '@/*', 'react*', 'expo*', 'node:*'], 'core holds rules only: no app, server, React or I/O.'),
   banImports(['server/**'], ['@journal/app/*', '@/*', '../app/*', '../../app/*'], 'The server does not use the app.'),
   ...APP_LAYERS.map((layer, depth) => banImports(

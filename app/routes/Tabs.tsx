@@ -1,0 +1,40 @@
+import {type BottomTabNavigationOptions, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {FC} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
+import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {JournalTab} from '@/components/screens/journal/JournalTab/JournalTab';
+import {usePalette} from '@/hooks/usePalette';
+import type {ScreenProps, TabParams} from '@/types/navigation';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_BAR_HEIGHT = 56;
+
+const tabOf = (label: string, icon: IconName): BottomTabNavigationOptions => ({
+  tabBarAccessibilityLabel: label,
+  tabBarIcon: ({color}) => <Icon name={icon} size={28} color={color} />,
+});
+
+export const Tabs: FC<ScreenProps<'Tabs'>> = ({navigation}) => {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelStyle: {fontSize: 12},
+        tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
+      }}
+    >
+      <Tab.Screen
+        name="Journal"
+        component={JournalTab}
+        options={{
+          ...tabOf('Journal', 'notebook-outline'),
+          headerRight: () => <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} className="mr-xs" />,
+        }}
+      />
+    </Tab.Navigator>
+  );
+};
