@@ -3,6 +3,7 @@ import type {ExpoConfig} from 'expo/config';
 const APP_ID = process.env.APP_ID ?? 'social.activitytracking.app';
 const LOCATION_IN_USE = 'Your location draws your route and shows where you are on the map.';
 const LOCATION_ALWAYS = 'Your location keeps an activity recording while the screen is off. It is used only until you finish.';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY?.trim() || undefined;
 
 const config: ExpoConfig = {
   name: 'Activity Tracking Social',
@@ -21,6 +22,7 @@ const config: ExpoConfig = {
   },
   web: {output: 'single', favicon: './assets/icon.png'},
   plugins: [
+    ['react-native-maps', {androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY}],
     ['expo-location', {
       locationWhenInUsePermission: LOCATION_IN_USE,
       locationAlwaysAndWhenInUsePermission: LOCATION_ALWAYS,
@@ -33,7 +35,7 @@ const config: ExpoConfig = {
     ['expo-image-picker', {photosPermission: 'Add photos to your entries and profile.', cameraPermission: false, microphonePermission: false}],
     ['expo-secure-store', {faceIDPermission: false}],
   ],
-  extra: {apiUrl: process.env.API_URL},
+  extra: {hasGoogleMapsKey: GOOGLE_MAPS_API_KEY !== undefined, apiUrl: process.env.API_URL},
 };
 
 export default config;

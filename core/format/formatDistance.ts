@@ -1,7 +1,7 @@
 import type {Units} from '../members/memberSchemas';
 
-const METRES_PER = {km: 1000, mi: 1609.344};
-const METRES_PER_FOOT = 0.3048;
+export const METRES_PER = {km: 1000, mi: 1609.344};
+export const METRES_PER_FOOT = 0.3048;
 
 export const withThousands = (value: number): string => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
 

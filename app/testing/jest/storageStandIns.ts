@@ -11,7 +11,7 @@ jest.mock('expo-crypto', () => ({...jest.requireActual('expo-crypto'), randomUUI
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
-  const expoConfig = {extra: {get apiUrl() {
+  const expoConfig = {extra: {hasGoogleMapsKey: true, get apiUrl() {
     return process.env.API_URL;
   }}};
   return {...actual, __esModule: true, default: {...actual.default, expoConfig}};

@@ -1,15 +1,13 @@
+import type {MapSize} from '@journal/core/geo/fitView';
 import type {ScreenPoint, Viewport} from '@journal/core/geo/mercator';
 import type {Position} from '@journal/core/geo/position';
-import type {Account} from '@journal/core/members/memberSchemas';
+import type {MapStyle} from '@journal/core/members/memberSchemas';
 import type {Ref} from 'react';
+import type {MapDot} from './MapDot';
 import type {MapLine} from './MapLine';
 import type {MapMarker} from './MapMarker';
 
-export type MapStyle = Account['mapStyle'];
-
 export type Camera = Position & {zoom: number};
-
-export type MapSize = Pick<Viewport, 'width' | 'height'>;
 
 export type ViewChange = {
   view: Viewport;
@@ -36,6 +34,7 @@ export type MapSurfaceProps = {
   initialCamera: Camera | ((size: MapSize) => Camera);
   mapStyle: MapStyle;
   lines: readonly MapLine[];
+  dots?: readonly MapDot[];
   markers: readonly MapMarker[];
   /** Asked when a marker leaves the list; without an answer it goes at once. */
   glideTo?: (markerId: string) => Position | undefined;

@@ -14,7 +14,7 @@ export type PathMapProps = {
   kind: GpsType | 'saved';
   tags?: readonly Tag[];
   onTagPress?: (tag: Tag) => void;
-  /** Follows the path's end (or `ownPosition` before the first point) instead of fitting the whole path. */
+  /** Follows `ownPosition` (or, without one, the path's end) instead of fitting the whole path. */
   isLive?: boolean;
   ownPosition?: Position | null;
   /** For a map inside a scrolling page: no panning or zooming. */

@@ -1,0 +1,19 @@
+import {type FC, use} from 'react';
+import {Text, View} from 'react-native';
+import {MAP_COLORS} from '../../utils/mapColors';
+import {MapStyleContext} from '../../utils/MapStyleContext';
+import type {ViewFeed} from '../../utils/ViewFeed';
+import {ScaleBar} from '../ScaleBar/ScaleBar';
+
+type MapFooterProps = {feed: ViewFeed; bottomInset: number; note: string};
+
+/** The scale, and under it the map's credits or the reason that it has no streets. */
+export const MapFooter: FC<MapFooterProps> = ({feed, bottomInset, note}) => {
+  const colors = MAP_COLORS[use(MapStyleContext)];
+  return (
+    <View className="absolute left-s right-64 items-start gap-3" style={{bottom: bottomInset + 5, pointerEvents: 'none'}}>
+      <ScaleBar feed={feed} />
+      <Text className="rounded-control text-[11px]" style={{color: colors.label, backgroundColor: `${colors.land}cc`}}>{note}</Text>
+    </View>
+  );
+};

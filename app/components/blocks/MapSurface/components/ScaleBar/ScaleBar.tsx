@@ -1,0 +1,21 @@
+import {type FC, use, useSyncExternalStore} from 'react';
+import {Text, View} from 'react-native';
+import {useUnits} from '@/hooks/useUnits';
+import {MAP_COLORS} from '../../utils/mapColors';
+import {MapStyleContext} from '../../utils/MapStyleContext';
+import {scaleOf} from '../../utils/scaleOf';
+import type {ViewFeed} from '../../utils/ViewFeed';
+
+export const ScaleBar: FC<{feed: ViewFeed}> = ({feed}) => {
+  const units = useUnits();
+  const color = MAP_COLORS[use(MapStyleContext)].label;
+  // Two plain values, so that a pan renders nothing.
+  const label = useSyncExternalStore(feed.subscribe, () => scaleOf(feed.view, units).label);
+  const width = useSyncExternalStore(feed.subscribe, () => scaleOf(feed.view, units).width);
+  return (
+    <View aria-hidden>
+      <Text className="font-figure text-caption" style={{color}}>{label}</Text>
+      <View className="h-5" style={{width, borderColor: color, borderWidth: 1.5, borderTopWidth: 0}} />
+    </View>
+  );
+};

@@ -1,0 +1,36 @@
+import type {GeoJSONSource, MapLibreMap} from 'maplibre-gl';
+import {type FC, useEffect, useRef} from 'react';
+import type {MapEngineProps} from '../../types/MapEngineProps';
+import {type Drawing, lineChanges} from './lineChanges';
+import {paintMap} from './paintMap';
+import {markBusy} from './watchCamera';
+
+type WebDrawingProps = Pick<MapEngineProps, 'lines' | 'dots' | 'mapStyle'> & {map: MapLibreMap; basemapUrl: string | undefined};
+
+/** Keeps the canvas in step with the props. Mount it once the map's style has loaded. */
+export const WebDrawing: FC<WebDrawingProps> = ({map, lines, dots, mapStyle, basemapUrl}) => {
+  const drawn = useRef<Drawing>({lines: [], mapStyle});
+
+  useEffect(() => {
+    markBusy(map);
+    paintMap(map, mapStyle, basemapUrl);
+  }, [map, mapStyle, basemapUrl]);
+
+  useEffect(() => {
+    const changes = lineChanges(drawn.current, {lines, mapStyle});
+    drawn.current = {lines, mapStyle};
+    if (changes.add.length + changes.remove.length === 0) return;
+    markBusy(map);
+    map.getSource<GeoJSONSource>('lines')?.updateData(changes);
+  }, [map, lines, mapStyle]);
+
+  useEffect(() => {
+    map.getSource<GeoJSONSource>('dots')?.setData({
+      type: 'FeatureCollection',
+      features: dots.map(({position: {lat, lng}, fill, rim}) =>
+        ({type: 'Feature', properties: {fill, rim}, geometry: {type: 'Point', coordinates: [lng, lat]}})),
+    });
+  }, [map, dots]);
+
+  return null;
+};

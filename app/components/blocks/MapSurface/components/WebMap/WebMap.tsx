@@ -1,0 +1,66 @@
+import './webMap.css';
+import {useQuery} from '@tanstack/react-query';
+import {GPUInitializationError, type MapLibreMap} from 'maplibre-gl';
+import {type CSSProperties, type FC, useCallback, useEffect, useImperativeHandle, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
+import {getConfigOptions} from '@/openapi-client/@tanstack/react-query.gen';
+import type {MapEngineProps} from '../../types/MapEngineProps';
+import {MAP_COLORS} from '../../utils/mapColors';
+import {MapFooter} from '../MapFooter/MapFooter';
+import {captureMap} from './captureMap';
+import {createMap, toMapLibre} from './createMap';
+import {BY_APP, watchCamera} from './watchCamera';
+import {watchPresses} from './watchPresses';
+import {WebDrawing} from './WebDrawing';
+import {WebOwnPosition} from './WebOwnPosition';
+import {WebPin} from './WebPin';
+
+export type WebMapProps = MapEngineProps & {onUnsupported: () => void};
+
+export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, ownPosition, ...props}) => {
+  const [map, setMap] = useState<MapLibreMap>();
+  const [isStyled, setStyled] = useState(false);
+  const basemapUrl = useQuery({...getConfigOptions(), staleTime: Infinity}).data?.basemapUrl ?? undefined;
+  const credits = basemapUrl ? '© OpenStreetMap contributors · GeoNames' : 'Natural Earth · GeoNames';
+  const colors = MAP_COLORS[mapStyle];
+
+  const open = useLatestCallback((container: HTMLElement): MapLibreMap | undefined => {
+    try {
+      const opened = createMap(container, feed.view, props);
+      watchCamera(opened, feed);
+      watchPresses(opened, props);
+      opened.once('style.load', () => setStyled(true));
+      setMap(opened);
+      return opened;
+    } catch (error) {
+      if (!(error instanceof GPUInitializationError)) throw error;
+      props.onUnsupported();
+      return undefined;
+    }
+  });
+  const attach = useCallback((container: HTMLDivElement) => {
+    const opened = open(container);
+    return () => opened?.remove();
+  }, [open]);
+
+  useEffect(() => {
+    map?.resize(BY_APP);
+  }, [map, size]);
+
+  useImperativeHandle(ref, () => map && {
+    moveTo: (camera, duration) => map.easeTo({...toMapLibre(camera), duration}, BY_APP),
+    capture: () => captureMap(map, credits, colors),
+  }, [map, credits, colors]);
+
+  return (
+    <>
+      <div ref={attach} aria-busy style={{'--map-focus': colors.ink, 'isolation': 'isolate'} as CSSProperties} />
+      {map && isStyled && <WebDrawing map={map} lines={props.lines} dots={props.dots} mapStyle={mapStyle} basemapUrl={basemapUrl} />}
+      {map && ownPosition && <WebOwnPosition map={map} position={ownPosition} />}
+      {map && props.markers.map((marker) => (
+        <WebPin key={marker.id} map={map} marker={marker} onPress={props.onMarkerPress} onGone={props.onMarkerGone} />
+      ))}
+      <MapFooter feed={feed} bottomInset={props.bottomInset} note={credits} />
+    </>
+  );
+};

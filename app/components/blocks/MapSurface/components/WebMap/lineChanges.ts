@@ -1,0 +1,31 @@
+import {unwrapSegments} from '@journal/core/lines/dateLine';
+import type {MapStyle} from '@journal/core/members/memberSchemas';
+import type {Feature} from 'geojson';
+import type {MapLine} from '../../types/MapLine';
+import {lookOfLine} from '../../utils/lookOfLine';
+
+export type Drawing = {lines: readonly MapLine[]; mapStyle: MapStyle};
+
+function featureOf(line: MapLine, mapStyle: MapStyle): Feature {
+  const {main, under, isDashed, rank} = lookOfLine(line, mapStyle);
+  const underlay = under && {underColor: under.color, underWidth: under.width};
+  return {
+    type: 'Feature',
+    properties: {id: line.id, isDashed, rank, ...main, ...underlay},
+    geometry: {type: 'LineString', coordinates: unwrapSegments([line.points])[0]!.map(({lat, lng}) => [lng, lat])},
+  };
+}
+
+const drawable = ({lines}: Drawing): MapLine[] => lines.filter(({points}) => points.length > 1);
+
+/** What MapLibre must be told to get from one drawing to the next. Lines that have not changed are not read. */
+export function lineChanges(before: Drawing, after: Drawing): {remove: string[]; add: Feature[]} {
+  const stale = new Map(drawable(before).map((line) => [line.id, line]));
+  const add: Feature[] = [];
+  for (const line of drawable(after)) {
+    const old = before.mapStyle === after.mapStyle ? stale.get(line.id) : undefined;
+    if (old?.points === line.points && old.kind === line.kind && old.emphasis === line.emphasis) stale.delete(line.id);
+    else add.push(featureOf(line, after.mapStyle));
+  }
+  return {remove: [...stale.keys()], add};
+}

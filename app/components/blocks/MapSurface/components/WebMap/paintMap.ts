@@ -1,0 +1,27 @@
+import type {MapStyle} from '@journal/core/members/memberSchemas';
+import type {MapLibreMap} from 'maplibre-gl';
+import {MAP_COLORS} from '../../utils/mapColors';
+import {routeLayers} from './routeLayers';
+import {streetLayers} from './streetLayers';
+import {gridImageOf, townLayer, worldLayers} from './worldLayers';
+
+const GRID_PX = 64;
+
+function gridSquare(color: string): ImageData {
+  const pen = new OffscreenCanvas(GRID_PX, GRID_PX).getContext('2d')!;
+  pen.fillStyle = color;
+  pen.fillRect(GRID_PX / 2, 0, 1, GRID_PX);
+  pen.fillRect(0, GRID_PX / 2, GRID_PX, 1);
+  return pen.getImageData(0, 0, GRID_PX, GRID_PX);
+}
+
+/** Replaces the layers and keeps the sources, so that a change of style fetches nothing. */
+export function paintMap(map: MapLibreMap, mapStyle: MapStyle, basemapUrl: string | undefined): void {
+  const colors = MAP_COLORS[mapStyle];
+  if (!map.hasImage(gridImageOf(colors))) map.addImage(gridImageOf(colors), gridSquare(colors.grid));
+  if (basemapUrl && !map.getSource('streets')) map.addSource('streets', {type: 'vector', url: `pmtiles://${new URL(basemapUrl, location.href)}`});
+
+  map.getLayersOrder().forEach((id) => map.removeLayer(id));
+  [...worldLayers(colors), ...(basemapUrl ? streetLayers(colors) : []), townLayer(colors), ...routeLayers(mapStyle)]
+    .forEach((layer) => map.addLayer(layer));
+}

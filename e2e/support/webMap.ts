@@ -1,0 +1,31 @@
+import {type Page, expect} from '@playwright/test';
+import type {Viewport} from '@journal/core/geo/mercator';
+
+const mapOf = (page: Page) => page.locator('.maplibregl-map:visible');
+
+export const mapCanvas = (page: Page) => mapOf(page).locator('canvas');
+
+/** The pins that can be pressed. */
+export const mapPins = (page: Page) => mapOf(page).getByRole('button');
+
+/** Waits until the camera has stopped and everything is drawn, and gives the view. */
+export async function restingView(page: Page): Promise<Viewport> {
+  await expect(mapOf(page)).toHaveAttribute('aria-busy', 'false');
+  await expect(mapOf(page).locator('[inert]')).toHaveCount(0);
+  return JSON.parse((await mapOf(page).getAttribute('data-view'))!);
+}
+
+/** Presses a key on the map: an arrow pans, and + and - zoom. */
+export async function steerMap(page: Page, key: string): Promise<Viewport> {
+  const before = JSON.stringify(await restingView(page));
+  await mapCanvas(page).press(key);
+  await expect(mapOf(page)).not.toHaveAttribute('data-view', before);
+  return restingView(page);
+}
+
+/** Zooms about the centre by keyboard, until within half a level of `zoom`. */
+export async function zoomMapTo(page: Page, zoom: number): Promise<Viewport> {
+  let view = await restingView(page);
+  while (Math.abs(view.zoom - zoom) > 0.5) view = await steerMap(page, view.zoom < zoom ? 'Equal' : 'Minus');
+  return view;
+}
