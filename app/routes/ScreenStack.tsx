@@ -5,6 +5,7 @@ import {SignUpScreen} from '@/components/screens/account/SignUpScreen/SignUpScre
 import {WelcomeScreen} from '@/components/screens/account/WelcomeScreen/WelcomeScreen';
 import {EntryScreen} from '@/components/screens/entry/EntryScreen/EntryScreen';
 import {PreferencesScreen} from '@/components/screens/settings/PreferencesScreen/PreferencesScreen';
+import {useRecorderUpkeep} from '@/hooks/useRecorderUpkeep';
 import {useSignInState} from '@/hooks/useSignInState';
 import type {StackParams} from '@/types/navigation';
 import {Tabs} from './Tabs';
@@ -13,6 +14,7 @@ const Stack = createNativeStackNavigator<StackParams>();
 
 export const ScreenStack: FC = () => {
   const signInState = useSignInState();
+  useRecorderUpkeep();
   return (
     <Stack.Navigator screenOptions={{headerBackButtonDisplayMode: 'minimal'}}>
       {signInState === 'signedIn' ? (

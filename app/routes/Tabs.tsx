@@ -1,9 +1,10 @@
-import {type BottomTabNavigationOptions, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import type {FC} from 'react';
+import {BottomTabBar, type BottomTabBarProps, type BottomTabNavigationOptions, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {FC, ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {JournalTab} from '@/components/screens/journal/JournalTab/JournalTab';
+import {LiveBar} from '@/components/screens/recording/LiveBar/LiveBar';
 import {usePalette} from '@/hooks/usePalette';
 import type {ScreenProps, TabParams} from '@/types/navigation';
 
@@ -16,11 +17,19 @@ const tabOf = (label: string, icon: IconName): BottomTabNavigationOptions => ({
   tabBarIcon: ({color}) => <Icon name={icon} size={28} color={color} />,
 });
 
+const withLiveBar = (props: BottomTabBarProps): ReactNode => (
+  <>
+    <LiveBar />
+    <BottomTabBar {...props} />
+  </>
+);
+
 export const Tabs: FC<ScreenProps<'Tabs'>> = ({navigation}) => {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={withLiveBar}
       screenOptions={{
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelStyle: {fontSize: 12},

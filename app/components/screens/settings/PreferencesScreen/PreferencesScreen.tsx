@@ -13,6 +13,7 @@ import {useAction} from '@/hooks/useAction';
 import {useAppServices} from '@/hooks/useAppServices';
 import {useUnits} from '@/hooks/useUnits';
 import {AccountRows} from './components/AccountRows';
+import {ReminderSetting} from './components/ReminderSetting';
 
 const UNITS = [{value: 'km', label: 'Kilometres'}, {value: 'mi', label: 'Miles'}] as const;
 const MAP_STYLES = [{value: 'standard', label: 'Standard'}, {value: 'night', label: 'Night'}] as const;
@@ -39,6 +40,7 @@ export const PreferencesScreen: FC = () => {
           <ChoiceChips label="Map style" options={MAP_STYLES} value={account.mapStyle} onChange={(mapStyle) => edit.run({mapStyle})} />
         </FieldRow>
       </RowGroup>
+      <ReminderSetting />
       <AccountRows />
       {sync?.refusal != null && <SyncStatus sync={sync} />}
     </Page>
