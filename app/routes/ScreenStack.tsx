@@ -4,6 +4,8 @@ import {SignInScreen} from '@/components/screens/account/SignInScreen/SignInScre
 import {SignUpScreen} from '@/components/screens/account/SignUpScreen/SignUpScreen';
 import {WelcomeScreen} from '@/components/screens/account/WelcomeScreen/WelcomeScreen';
 import {EntryScreen} from '@/components/screens/entry/EntryScreen/EntryScreen';
+import {SummaryScreen} from '@/components/screens/recording/SummaryScreen/SummaryScreen';
+import {TrackingScreen} from '@/components/screens/recording/TrackingScreen/TrackingScreen';
 import {PreferencesScreen} from '@/components/screens/settings/PreferencesScreen/PreferencesScreen';
 import {useRecorderUpkeep} from '@/hooks/useRecorderUpkeep';
 import {useSignInState} from '@/hooks/useSignInState';
@@ -22,6 +24,8 @@ export const ScreenStack: FC = () => {
           <Stack.Screen name="Tabs" component={Tabs} options={{headerShown: false}} />
           <Stack.Screen name="Entry" component={EntryScreen} />
           <Stack.Screen name="Settings" component={PreferencesScreen} />
+          <Stack.Screen name="Tracking" component={TrackingScreen} />
+          <Stack.Screen name="Summary" component={SummaryScreen} />
         </>
       ) : (
         <>
