@@ -2,9 +2,10 @@ import type {Transport} from '../utils/ApiGateway/types/Transport';
 
 const BOUNDARY = 'stand-in-boundary';
 
-/** The app's transport for Node, where a file is a Buffer. */
-export const sendOverFetch: Transport = async ({method, url, headers, body, signal}) => {
-  const multipart = typeof body === 'object' && {
+/** In Node, a call's file is a Buffer. */
+export function toHttp({headers, body}: Pick<Parameters<Transport>[0], 'headers' | 'body'>) {
+  if (typeof body !== 'object') return {headers, body};
+  return {
     headers: {...headers, 'content-type': `multipart/form-data; boundary=${BOUNDARY}`},
     body: Buffer.concat([
       Buffer.from(`--${BOUNDARY}\r\nContent-Disposition: form-data; name="file"; filename="photo.jpg"\r\nContent-Type: image/jpeg\r\n\r\n`),
@@ -12,6 +13,9 @@ export const sendOverFetch: Transport = async ({method, url, headers, body, sign
       Buffer.from(`\r\n--${BOUNDARY}--\r\n`),
     ]),
   };
-  const response = await fetch(url, {method, signal, ...multipart || {headers, body: body as string | undefined}});
+}
+
+export const sendOverFetch: Transport = async (call) => {
+  const response = await fetch(call.url, {method: call.method, signal: call.signal, ...toHttp(call)});
   return {status: response.status, text: await response.text(), contentType: response.headers.get('content-type') ?? ''};
 };

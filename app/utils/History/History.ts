@@ -71,7 +71,8 @@ export class History {
     // Only what was delivered before the fetch began is sure to be in its answer.
     const delivered = queue.of(pass.memberId).filter(({isDelivered, change}) => isDelivered && change.kind !== 'editAccount');
     const {snapshot, deletedIds} = await fetchHistory(api.using(pass.token), loaded.snapshot).catch((error: unknown) => {
-      store.set(this.loadedAtom, {...loaded, status: 'failed'});
+      // After a 401 the member signs in again, and that is the retry.
+      if (store.get(gatekeeper.tokenAtom) === pass.token) store.set(this.loadedAtom, {...loaded, status: 'failed'});
       throw error;
     });
     store.set(this.loadedAtom, {...loaded, snapshot, status: 'ready'});

@@ -35,7 +35,7 @@ export class HistoryCache {
 
   async write(snapshot: HistorySnapshot): Promise<void> {
     const chunks = chunksOf(snapshot);
-    const changed = [...chunks].filter(([name, content]) => !isSameList(this.stored.get(name) ?? [], content));
+    const changed = [...chunks].filter(([name, content]) => !this.stored.has(name) || !isSameList(this.stored.get(name) ?? [], content));
     if (changed.length === 0) return;
     // A statement for each chunk lets the screen draw in between.
     await this.db.transaction(async (tx) => {
