@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {JournalTab} from '@/components/screens/journal/JournalTab/JournalTab';
+import {MapTab} from '@/components/screens/map/MapTab/MapTab';
 import {LiveBar} from '@/components/screens/recording/LiveBar/LiveBar';
 import {usePalette} from '@/hooks/usePalette';
 import type {ScreenProps, TabParams} from '@/types/navigation';
@@ -36,6 +37,7 @@ export const Tabs: FC<ScreenProps<'Tabs'>> = ({navigation}) => {
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       }}
     >
+      <Tab.Screen name="Map" component={MapTab} options={{...tabOf('Map', 'map-outline'), headerShown: false}} />
       <Tab.Screen
         name="Journal"
         component={JournalTab}

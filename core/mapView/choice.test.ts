@@ -5,6 +5,7 @@ import {planTap} from '../clustering/planTap';
 import {fromScreen, toScreen} from '../geo/mercator';
 import {followCamera, resolveChoice} from './choice';
 import {drawnPins, idsInView, looksTheSame} from './drawnPins';
+import {mapContentOf} from './mapContent';
 
 const VIEW = {lat: -31.92, lng: 115.8, zoom: 14, width: 390, height: 700};
 const startAt = (id, dx = 0, dy = 0) => ({id, type: 'run', ...fromScreen({x: 195 + dx, y: 350 + dy}, VIEW)});
@@ -17,9 +18,9 @@ function tap(starts) {
 }
 
 function draw(choice, starts, view = choice.view) {
-  const index = buildPinIndex(starts);
-  const chosen = resolveChoice(choice, index, new Map(starts.map((start) => [start.id, start])), {});
-  return {ids: [...chosen.ids].sort(), ...drawnPins(index, view, chosen)};
+  const content = mapContentOf(starts.map((start) => ({...start, start})), []);
+  const chosen = resolveChoice(choice, content, {});
+  return {ids: [...chosen?.ids ?? []].sort(), ...drawnPins(content.pinIndex, view, chosen)};
 }
 
 describe('the camera', () => {

@@ -2,6 +2,7 @@ import {planFan} from '../clustering/planFan';
 import type {FannedStart, PinIndex, Start} from '../clustering/pinTypes';
 import type {Insets} from '../geo/fitView';
 import type {Viewport} from '../geo/mercator';
+import type {MapContent} from './mapContent';
 
 /** What the member has picked out on the map. It holds ids, so it outlasts any change to the history. */
 export type Choice = {
@@ -39,12 +40,14 @@ function withPinMates(index: PinIndex, starts: readonly Start[], zoom: number): 
   return [...members.values()];
 }
 
-export function resolveChoice({of, ids, view}: Choice, index: PinIndex, startsById: ReadonlyMap<string, Start>, insets: Insets): Chosen {
-  const {zoom} = view;
-  if (of === 'routes') return {ids: new Set(ids), fan: [], zoom};
-  const starts = ids.flatMap((id) => startsById.get(id) ?? []);
+/** Null when none of what was chosen is on the map any more. */
+export function resolveChoice({of, ids, view}: Choice, content: MapContent, insets: Insets): Chosen | null {
+  const kept = ids.flatMap((id) => content.starts.get(id) ?? []);
+  const starts = of === 'cluster' ? withPinMates(content.pinIndex, kept, view.zoom) : kept;
+  const members = [...starts, ...of === 'routes' ? content.savedRoutes.filter(({id}) => ids.includes(id)) : []];
+  if (members.length === 0) return null;
+  const chosen = {ids: new Set(members.map(({id}) => id)), fan: [], zoom: view.zoom};
+  if (of === 'cluster') return {...chosen, fan: planFan(content.pinIndex, starts, view, insets)};
   // One entry stands in front of its pile, in its true place.
-  if (of === 'entry') return {ids: new Set(ids), fan: starts.map((start) => ({...start, origin: start})), zoom};
-  const members = withPinMates(index, starts, zoom);
-  return {ids: new Set(members.map(({id}) => id)), fan: planFan(index, members, view, insets), zoom};
+  return of === 'entry' ? {...chosen, fan: starts.map((start) => ({...start, origin: start}))} : chosen;
 }
