@@ -5,7 +5,8 @@ import {layOverPending} from './layOverPending';
 import {deletionInPlaceOf, nextToSend, remainderOf} from './queueRules';
 
 const entry = (id, startedAt = '2026-01-01T09:00:00Z', note = '') => ({id, type: 'shave', startedAt, note});
-const queueOf = (...changes) => changes.map(([targetId, change, state], seq) => ({seq, targetId, change, refusal: null, isDelivered: false, ...state}));
+const queueOf = (...changes) =>
+  changes.map(([targetId, change, state], seq) => ({seq, targetId, change, refusal: null, isDelivered: false, ...state}));
 const NO_CHANGES = {items: [], savedRoutes: [], exercises: [], deletedIds: [], version: '2'};
 const save = (saved) => [saved.id, {kind: 'saveEntry', entry: saved}];
 const edit = (id, note) => [id, {kind: 'editEntry', edit: {note}}];

@@ -56,7 +56,8 @@ test('signing out revokes the token and hides the data, which is back at the nex
 test("deleting the account wipes that member's data on the device, and nobody else's", async () => {
   const {device, member, logbook, membership, photos, sync} = await signedInDevice();
   const saveWalk = async () => logbook.saveEntry(sampleWalk({routeImageUrl: (await photos.keep('file:///map')).url})).then(sync);
-  const counts = () => [device.files.size, ...['members', 'entry_tracks', 'photo_copies', 'history_chunks'].map((table) => device.database.count(table))];
+  const tables = ['members', 'entry_tracks', 'photo_copies', 'history_chunks'];
+  const counts = () => [device.files.size, ...tables.map((table) => device.database.count(table))];
   await saveWalk();
   const before = counts();
   await membership.signIn(await signUp(serverUrl));
