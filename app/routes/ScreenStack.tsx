@@ -6,6 +6,13 @@ import {WelcomeScreen} from '@/components/screens/account/WelcomeScreen/WelcomeS
 import {EntryScreen} from '@/components/screens/entry/EntryScreen/EntryScreen';
 import {SummaryScreen} from '@/components/screens/recording/SummaryScreen/SummaryScreen';
 import {TrackingScreen} from '@/components/screens/recording/TrackingScreen/TrackingScreen';
+import {ConvertRouteScreen} from '@/components/screens/savedRoutes/ConvertRouteScreen/ConvertRouteScreen';
+import {GymScreen} from '@/components/screens/gym/GymScreen/GymScreen';
+import {PhotoFormScreen} from '@/components/screens/forms/PhotoFormScreen/PhotoFormScreen';
+import {PokerFormScreen} from '@/components/screens/forms/PokerFormScreen/PokerFormScreen';
+import {ProgressScreen} from '@/components/screens/gym/ProgressScreen/ProgressScreen';
+import {SavedRoutesScreen} from '@/components/screens/savedRoutes/SavedRoutesScreen/SavedRoutesScreen';
+import {ShaveFormScreen} from '@/components/screens/forms/ShaveFormScreen/ShaveFormScreen';
 import {PreferencesScreen} from '@/components/screens/settings/PreferencesScreen/PreferencesScreen';
 import {useRecorderUpkeep} from '@/hooks/useRecorderUpkeep';
 import {useSignInState} from '@/hooks/useSignInState';
@@ -13,6 +20,8 @@ import type {StackParams} from '@/types/navigation';
 import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+const OVERLAY = {presentation: 'transparentModal', animation: 'fade', headerShown: false} as const;
 
 export const ScreenStack: FC = () => {
   const signInState = useSignInState();
@@ -23,6 +32,13 @@ export const ScreenStack: FC = () => {
         <>
           <Stack.Screen name="Tabs" component={Tabs} options={{headerShown: false}} />
           <Stack.Screen name="Entry" component={EntryScreen} />
+          <Stack.Screen name="Gym" component={GymScreen} />
+          <Stack.Screen name="PhotoForm" component={PhotoFormScreen} options={{title: 'Photo'}} />
+          <Stack.Screen name="ShaveForm" component={ShaveFormScreen} options={{title: 'Shave'}} />
+          <Stack.Screen name="PokerForm" component={PokerFormScreen} options={{title: 'Poker hand'}} />
+          <Stack.Screen name="Progress" component={ProgressScreen} options={{title: 'Gym progress'}} />
+          <Stack.Screen name="SavedRoutes" component={SavedRoutesScreen} options={{title: 'Saved routes'}} />
+          <Stack.Screen name="ConvertRoute" component={ConvertRouteScreen} options={{...OVERLAY, title: 'Convert route'}} />
           <Stack.Screen name="Settings" component={PreferencesScreen} />
           <Stack.Screen name="Tracking" component={TrackingScreen} />
           <Stack.Screen name="Summary" component={SummaryScreen} />

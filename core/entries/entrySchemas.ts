@@ -70,3 +70,4 @@ export type FullEntry = z.infer<typeof fullEntrySchema>;
 export type EntryEdit = z.infer<typeof entryEditSchema>;
 export type GpsSummary = Extract<EntrySummary, {distanceM: number}>;
 export type SummaryOf<Type extends EntrySummary['type']> = Extract<EntrySummary, {type: Type}>;
+export type LoggedSummary = Exclude<EntrySummary, GpsSummary>;

@@ -1,17 +1,17 @@
 import {exerciseKey, type GymSet} from './gymSchemas';
 
-export type ExerciseGroup<Set extends GymSet = GymSet> = {key: string; name: string; sets: Set[]; totalReps: number; heaviestKg: number};
+export type ExerciseGroup<Set extends GymSet> = {key: string; name: string; muscleGroup: GymSet['muscleGroup']; sets: Set[]};
 
 /** A session's sets under their exercises, in the order in which each was first done. */
 export function groupByExercise<Set extends GymSet>(sets: readonly Set[]): ExerciseGroup<Set>[] {
   const groups = new Map<string, ExerciseGroup<Set>>();
   for (const set of sets) {
     const key = exerciseKey(set.exercise);
-    const group = groups.get(key) ?? {key, name: set.exercise, sets: [], totalReps: 0, heaviestKg: 0};
+    const group = groups.get(key) ?? {key, name: set.exercise, muscleGroup: set.muscleGroup, sets: []};
     groups.set(key, group);
     group.sets.push(set);
-    group.totalReps += set.reps;
-    group.heaviestKg = Math.max(group.heaviestKg, set.weightKg);
   }
   return [...groups.values()];
 }
+
+export const totalRepsOf = (sets: readonly GymSet[]): number => sets.reduce((total, {reps}) => total + reps, 0);

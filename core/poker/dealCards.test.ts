@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {DECK_BY_SUIT} from './cards';
-import {possibleStreets, withCard, withoutCard} from './dealCards';
+import {possibleStreets, streetFor, withCard, withoutCard} from './dealCards';
 import {pokerHandSchema} from './pokerHandSchema';
 
 const EMPTY = {hole: [], board: []};
@@ -27,4 +27,13 @@ test('no run of picks and removals makes a hand that the API would refuse', () =
 test.each([[['As', 'As'], []], [['As', 'Ks'], ['As']], [['As', 'Ks'], ['Qs', 'Qs']]])('the schema refuses %j with the board %j', (hole, board) => {
   const {error} = pokerHandSchema.safeParse({hole, board, streets: 'river', outcome: 'win'});
   expect(error.issues).toMatchObject([{message: 'A card cannot be chosen twice'}]);
+});
+
+test.each([
+  [3, 'flop', 4, 'turn'],
+  [4, 'turn', 3, 'flop'],
+  [0, 'river', 3, 'river'],
+  [3, 'turn', 5, 'river'],
+])('a board of %d at the %s that becomes %d cards is at the %s', (size, streets, newSize, street) => {
+  expect(streetFor(DECK_BY_SUIT[0].slice(0, newSize), {board: DECK_BY_SUIT[0].slice(0, size), streets})).toBe(street);
 });

@@ -20,3 +20,9 @@ export const withoutCard = ({hole, board}: Deal, card: string): Deal =>
 
 /** The streets that a hand with this board can have reached. */
 export const possibleStreets = (board: string[]): Street[] => STREETS.slice(STREETS.indexOf(earliestStreet(board.length)));
+
+/** The street follows the board, unless the member chose a later one that is still possible. */
+export function streetFor(board: string[], before: {board: string[]; streets: Street}): Street {
+  const wasChosen = before.streets !== earliestStreet(before.board.length);
+  return wasChosen && possibleStreets(board).includes(before.streets) ? before.streets : earliestStreet(board.length);
+}

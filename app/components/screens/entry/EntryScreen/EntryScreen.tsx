@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {Card} from '@/components/blocks/Card/Card';
 import {EntryHeading} from '@/components/blocks/EntryHeading/EntryHeading';
 import {HistoryGap} from '@/components/blocks/HistoryGap/HistoryGap';
+import {LoggedDetails} from '@/components/blocks/LoggedDetails/LoggedDetails';
 import {Notice} from '@/components/blocks/Notice/Notice';
 import {Page} from '@/components/blocks/Page/Page';
 import {SyncStatus} from '@/components/blocks/SyncStatus/SyncStatus';
@@ -22,15 +23,16 @@ export const EntryScreen: FC<ScreenProps<'Entry'>> = ({route}) => {
       </Page>
     );
   }
+  const track = entry && 'points' in entry ? entry : undefined;
   return (
     <Page>
       <Card>
         <EntryHeading entry={summary} />
-        {'line' in summary && <OutingDetail outing={summary} track={entry && 'points' in entry ? entry : undefined} />}
+        {'line' in summary ? <OutingDetail outing={summary} track={track} /> : <LoggedDetails entry={summary} isOpen />}
         {error && <TextButton label="Couldn't load the full path and tags — Retry" onPress={retry} />}
         <SyncStatus sync={summary.sync} />
       </Card>
-      <OwnerActions entry={summary} />
+      <OwnerActions entry={summary} track={track} />
     </Page>
   );
 };

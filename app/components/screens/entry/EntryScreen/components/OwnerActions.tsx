@@ -1,4 +1,4 @@
-import type {EntryEdit, EntrySummary} from '@journal/core/entries/entrySchemas';
+import type {EntryEdit, EntrySummary, RoutePoint} from '@journal/core/entries/entrySchemas';
 import {useNavigation} from '@react-navigation/native';
 import {type FC, useState} from 'react';
 import {ErrorText} from '@/components/blocks/ErrorText/ErrorText';
@@ -8,12 +8,13 @@ import {NoteField} from '@/components/blocks/NoteField/NoteField';
 import {PublicToggle} from '@/components/blocks/PublicToggle/PublicToggle';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {TextButton} from '@/components/blocks/TextButton/TextButton';
+import {SaveAsRoute} from '@/components/screens/savedRoutes/SaveAsRoute/SaveAsRoute';
 import {useAction} from '@/hooks/useAction';
 import {useAppServices} from '@/hooks/useAppServices';
 import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {askToConfirm} from '@/utils/askToConfirm/askToConfirm';
 
-export const OwnerActions: FC<{entry: EntrySummary}> = ({entry}) => {
+export const OwnerActions: FC<{entry: EntrySummary; track?: {points: RoutePoint[]}}> = ({entry, track}) => {
   const navigation = useNavigation();
   const {logbook} = useAppServices();
   const [typedNote, setTypedNote] = useState<string | null>(null);
@@ -42,6 +43,7 @@ export const OwnerActions: FC<{entry: EntrySummary}> = ({entry}) => {
       {'line' in entry && entry.start && (
         <RowGroup>
           <MenuRow label="Show on map" onPress={() => navigation.navigate('Tabs', {screen: 'Map', params: {reveal: entry.id}}, {pop: true})} />
+          {track && track.points.length > 1 && <SaveAsRoute entry={entry} points={track.points} />}
         </RowGroup>
       )}
       <ErrorText message={edit.failure ?? remove.failure} />

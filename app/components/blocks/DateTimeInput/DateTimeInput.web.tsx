@@ -1,0 +1,21 @@
+import {endOfToday, format} from 'date-fns';
+import {type FC, useState} from 'react';
+import type {DateTimeInputProps} from './types/DateTimeInputProps';
+
+const asLocalText = (date: Date): string => format(date, "yyyy-MM-dd'T'HH:mm");
+
+export const DateTimeInput: FC<DateTimeInputProps> = ({label, value, onChange}) => {
+  // The browser keeps a half-typed date only while nothing writes to the input.
+  const [initial] = useState(() => asLocalText(value));
+  return (
+    <input
+      type="datetime-local"
+      aria-label={label}
+      defaultValue={initial}
+      max={asLocalText(endOfToday())}
+      onChange={(event) => onChange(new Date(event.target.value))}
+      className="box-border min-h-touch min-w-0 rounded-control border-0 bg-well px-s text-body text-ink"
+      style={{colorScheme: 'light dark', fontFamily: 'system-ui, sans-serif'}}
+    />
+  );
+};

@@ -1,0 +1,46 @@
+import {entriesOnDays} from '@journal/core/calendar/entriesOnDays';
+import type {HistoryEntry} from '@journal/core/history/historyView';
+import {useNavigation} from '@react-navigation/native';
+import {type FC, useMemo, useState} from 'react';
+import {FlatList, type ListRenderItem, type ScrollViewProps, View} from 'react-native';
+import {EntryCard} from '@/components/blocks/EntryCard/EntryCard';
+import {HistoryGap} from '@/components/blocks/HistoryGap/HistoryGap';
+import {Notice} from '@/components/blocks/Notice/Notice';
+import {TextButton} from '@/components/blocks/TextButton/TextButton';
+import {COLUMN} from '@/components/blocks/Page/Page';
+import {MonthCalendar} from '@/components/screens/journal/MonthCalendar/MonthCalendar';
+import {useHistory} from '@/hooks/useHistory';
+
+const renderCard: ListRenderItem<HistoryEntry> = ({item}) => <EntryCard entry={item} />;
+
+export const JournalList: FC<Pick<ScrollViewProps, 'onScroll'>> = ({onScroll}) => {
+  const navigation = useNavigation();
+  const {entries} = useHistory();
+  const [chosenDay, setChosenDay] = useState<string | null>(null);
+  const shown = useMemo(() => chosenDay ? entriesOnDays(entries, chosenDay) : entries, [entries, chosenDay]);
+
+  const emptyNotice = entries.length
+    ? <Notice icon="calendar-blank-outline" title="Nothing on this day" message="Choose a day with a dot, or show all days." />
+    : <Notice icon="shoe-print" title="Log your first activity" message="Tap + to record or log one." />;
+  return (
+    <FlatList
+      data={shown}
+      renderItem={renderCard}
+      initialNumToRender={3}
+      windowSize={7}
+      onScroll={onScroll}
+      scrollEventThrottle={50}
+      contentContainerClassName={`${COLUMN} pb-90`}
+      ListHeaderComponent={(
+        <View className="-mb-s gap-xs">
+          <MonthCalendar chosenDay={chosenDay} onChooseDay={setChosenDay} />
+          <View className="flex-row flex-wrap justify-around">
+            <TextButton icon="chart-line" label="Progress" onPress={() => navigation.navigate('Progress')} />
+            <TextButton icon="map-marker-path" label="Saved routes" onPress={() => navigation.navigate('SavedRoutes')} />
+          </View>
+        </View>
+      )}
+      ListFooterComponent={<HistoryGap>{shown.length === 0 && emptyNotice}</HistoryGap>}
+    />
+  );
+};
