@@ -1,4 +1,6 @@
+import {useQuery} from '@tanstack/react-query';
 import {type FC, useEffect, useState} from 'react';
+import {getConfigOptions} from '@/openapi-client/@tanstack/react-query.gen';
 import type {MapEngineProps} from '../../types/MapEngineProps';
 import {SketchMap} from '../SketchMap/SketchMap';
 import type {WebMapProps} from '../WebMap/WebMap';
@@ -10,11 +12,12 @@ let loaded: {WebMap: FC<WebMapProps>} | undefined;
 export const MapEngine: FC<MapEngineProps> = (props) => {
   const [chunk, setChunk] = useState(loaded);
   const [failure, setFailure] = useState<string>();
+  const basemapUrl = useQuery({...getConfigOptions(), staleTime: Infinity}).data?.basemapUrl ?? undefined;
 
   useEffect(() => {
     import('../WebMap/WebMap').then((module) => setChunk(loaded = module), () => setFailure("Couldn't load the map. Showing routes only"));
   }, []);
 
   if (failure) return <SketchMap {...props} reason={failure} />;
-  return chunk && <chunk.WebMap {...props} onUnsupported={() => setFailure('No streets: WebGL is off in this browser')} />;
+  return chunk && <chunk.WebMap {...props} basemapUrl={basemapUrl} onUnsupported={() => setFailure('No streets: WebGL is off in this browser')} />;
 };

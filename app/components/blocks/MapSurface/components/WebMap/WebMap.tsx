@@ -1,9 +1,7 @@
 import './webMap.css';
-import {useQuery} from '@tanstack/react-query';
 import {GPUInitializationError, type MapLibreMap} from 'maplibre-gl';
 import {type CSSProperties, type FC, useCallback, useEffect, useImperativeHandle, useState} from 'react';
 import useLatestCallback from 'use-latest-callback';
-import {getConfigOptions} from '@/openapi-client/@tanstack/react-query.gen';
 import type {MapEngineProps} from '../../types/MapEngineProps';
 import {MAP_COLORS} from '../../utils/mapColors';
 import {MapFooter} from '../MapFooter/MapFooter';
@@ -15,12 +13,11 @@ import {WebDrawing} from './WebDrawing';
 import {WebOwnPosition} from './WebOwnPosition';
 import {WebPin} from './WebPin';
 
-export type WebMapProps = MapEngineProps & {onUnsupported: () => void};
+export type WebMapProps = MapEngineProps & {basemapUrl: string | undefined; onUnsupported: () => void};
 
-export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, ownPosition, ...props}) => {
+export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, ownPosition, basemapUrl, ...props}) => {
   const [map, setMap] = useState<MapLibreMap>();
   const [isStyled, setStyled] = useState(false);
-  const basemapUrl = useQuery({...getConfigOptions(), staleTime: Infinity}).data?.basemapUrl ?? undefined;
   const credits = basemapUrl ? '© OpenStreetMap contributors · GeoNames' : 'Natural Earth · GeoNames';
   const colors = MAP_COLORS[mapStyle];
 

@@ -1,6 +1,6 @@
 import {latToY, MAX_ZOOM, yToLat} from '@journal/core/geo/mercator';
 import type {Position} from '@journal/core/geo/position';
-import {addProtocol, LngLat, MapLibreMap, setWorkerUrl} from 'maplibre-gl';
+import {addProtocol, LngLat, MapLibreMap, prewarm, setWorkerUrl} from 'maplibre-gl';
 import {Protocol} from 'pmtiles';
 import type {Camera} from '../../types/MapSurfaceProps';
 import {clampZoom} from '../../utils/ViewFeed';
@@ -12,6 +12,8 @@ const FOLDER = `${location.origin}/${MAP_FILES.folder}`;
 const NOTHING = {type: 'FeatureCollection' as const, features: []};
 
 setWorkerUrl(`${FOLDER}/${MAP_FILES.worker}`);
+// Keeps the worker between maps, so that a later one opens at once, and offline.
+prewarm();
 addProtocol('pmtiles', new Protocol().tile);
 
 export const positionOf = (lngLat: LngLat): Position => ({lat: lngLat.lat, lng: lngLat.wrap().lng});

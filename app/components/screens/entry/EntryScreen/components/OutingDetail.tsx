@@ -7,7 +7,7 @@ import {Icon} from '@/components/blocks/Icon/Icon';
 import {MediaImage} from '@/components/blocks/MediaImage/MediaImage';
 import {MenuRow} from '@/components/blocks/MenuRow/MenuRow';
 import {OutingFigures} from '@/components/blocks/OutingFigures/OutingFigures';
-import {RouteSketch} from '@/components/blocks/RouteSketch/RouteSketch';
+import {PathMap} from '@/components/blocks/PathMap/PathMap';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {Typography} from '@/components/blocks/Typography/Typography';
@@ -28,7 +28,7 @@ export const OutingDetail: FC<OutingDetailProps> = ({outing, track}) => {
       <OutingFigures outing={outing} />
       {segments.length > 0 && (
         <View className="h-360 overflow-hidden rounded-control">
-          <RouteSketch type={outing.type} segments={segments} />
+          <PathMap isStill kind={outing.type} segments={segments} tags={track?.tags} onTagPress={setOpenTag} />
         </View>
       )}
       {track && track.tags.length > 0 && (
