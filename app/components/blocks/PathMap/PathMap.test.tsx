@@ -6,6 +6,7 @@ import {PathMap} from './PathMap';
 import type {PathMapHandle} from './types/PathMapProps';
 
 jest.mock('@/hooks/useAccount', () => ({useAccount: () => ({mapStyle: 'standard'})}));
+jest.mock('expo-font', () => ({isLoaded: () => true}));
 
 const north = (steps: number) => ({lat: -31.92 + steps / 1000, lng: 115.8});
 const PATH = [[north(0), north(5)], [north(8), north(20)]];

@@ -4,6 +4,7 @@ import {ViewFeed} from '../../utils/ViewFeed';
 import {SketchMap} from './SketchMap';
 
 jest.mock('@/hooks/useUnits', () => ({useUnits: () => 'km'}));
+jest.mock('expo-font', () => ({isLoaded: () => true}));
 
 const HOME = {lat: -31.92, lng: 115.8};
 
