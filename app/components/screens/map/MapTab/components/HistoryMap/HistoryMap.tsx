@@ -1,11 +1,12 @@
 import {openingView} from '@journal/core/clustering/openingView';
+import type {MapSize} from '@journal/core/geo/fitView';
 import {frameRoutes} from '@journal/core/mapView/frameRoutes';
 import {listingOf} from '@journal/core/mapView/listingOf';
 import {useIsFocused} from '@react-navigation/native';
 import {type FC, useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import type {Camera, MapSize} from '@/components/blocks/MapSurface/types/MapSurfaceProps';
+import type {Camera} from '@/components/blocks/MapSurface/types/MapSurfaceProps';
 import {useAccount} from '@/hooks/useAccount';
 import {useHistory} from '@/hooks/useHistory';
 import {useDismissKey} from '../../utils/useDismissKey';
