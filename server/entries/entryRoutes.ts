@@ -1,13 +1,20 @@
 import {entryEditSchema, entrySummarySchema, fullEntrySchema, newEntrySchema} from '@journal/core/entries/entrySchemas';
+import {instantSchema} from '@journal/core/input/fieldSchemas';
 import type {Routes} from '../context';
 import {idParams, noContent} from '../http/commonSchemas';
 import {PATH_BODY_BYTES} from '../http/validation';
 import {deleteEntry, editEntry, readEntry, saveEntry} from './entryQueries';
 
+// Starts go back out in UTC, and an offset can carry one out of the four-digit years.
+const uploadSchema = newEntrySchema.refine(({startedAt}) => instantSchema.safeParse(new Date(startedAt).toJSON()).success, {
+  path: ['startedAt'],
+  error: 'The year must have four digits',
+});
+
 export const entryRoutes: Routes = async (app, {db, files}) => {
   app.post('/entries', {
     bodyLimit: PATH_BODY_BYTES,
-    schema: {operationId: 'createEntry', body: newEntrySchema, response: {200: entrySummarySchema}},
+    schema: {operationId: 'createEntry', body: uploadSchema, response: {200: entrySummarySchema}},
   }, (request) => saveEntry(db, request.memberId, request.body));
 
   app.get('/entries/:id', {

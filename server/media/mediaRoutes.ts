@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import {idSchema} from '@journal/core/input/fieldSchemas';
 import {LIMITS} from '@journal/core/limits';
 import {photoSchema} from '@journal/core/media/mediaUrl';
-import type {FastifyError, FastifyRequest} from 'fastify';
+import type {FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import type {Routes} from '../context';
 import {idParams} from '../http/commonSchemas';
@@ -17,9 +17,10 @@ const tooLarge = (): Refusal => new Refusal(413, `A photo can have at most ${LIM
 
 async function uploadOf(request: FastifyRequest): Promise<Buffer> {
   if (Number(request.headers['content-length']) > LIMITS.photoBytes + MULTIPART_FRAME_BYTES) throw tooLarge();
-  const upload = await request.file().then((part) => part?.toBuffer()).catch((error: FastifyError) => {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
-  });
+  const part = await request.file().catch(() => undefined);
+  const upload = await part?.toBuffer().catch(() => undefined);
+  // toBuffer misses a cut that falls between two chunks.
+  if (part?.file.truncated) throw tooLarge();
   if (!upload) throw new InvalidFields({file: 'Send the photo as the multipart field "file"'});
   return upload;
 }

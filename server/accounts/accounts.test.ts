@@ -1,0 +1,91 @@
+import {accountSchema} from '@journal/core/members/memberSchemas';
+import {eq, sql} from 'drizzle-orm';
+import {describe, expect, test} from 'vitest';
+import {members, sessions} from '../db/schema/members';
+import {callerAt, entryOf, gymOf, picturesIn, pokerOf, routeOf, shaveOf, tagOf, walkOf} from '../testing/fixtures';
+import {serverForTests} from '../testing/serverForTests';
+
+const {url, db, mediaDir, join, asNobody} = await serverForTests();
+
+describe('signing up and in', () => {
+  test('an e-mail address is one account however it is typed', async () => {
+    const registered = await asNobody('POST', '/auth/register', {email: ' Zoë@Example.com ', password: 'crème brûlée'});
+    expect(accountSchema.strict().parse(registered.body.user)).toMatchObject({email: 'zoë@example.com', menuGolf: false, menuGym: true});
+    const decomposed = {email: 'ZOË@example.com'.normalize('NFD'), password: 'crème brûlée'.normalize('NFD')};
+    expect((await asNobody('POST', '/auth/login', decomposed)).body.user.id).toBe(registered.body.user.id);
+    expect((await asNobody('POST', '/auth/register', decomposed)).body.errors.email).toContain('already has an account');
+  });
+
+  test('each bad field gets its message', async () => {
+    const {status, body} = await asNobody('POST', '/auth/register', {email: 'nope', password: 'short'});
+    expect(status).toBe(422);
+    expect(body).toEqual({errors: {email: expect.stringContaining('name@example.com'), password: 'Use at least 8 characters'}});
+  });
+
+  test('a wrong password, an unknown address and an account with no password read the same, and are no 401', async () => {
+    const {email} = await join();
+    await db.insert(members).values([{email: 'social@example.com'}, {}, {}]);
+    for (const tried of [email, 'nobody@example.com', 'social@example.com']) {
+      const {status, body} = await asNobody('POST', '/auth/login', {email: tried, password: 'a wrong guess'});
+      expect({status, body}).toEqual({status: 422, body: {errors: {password: 'The e-mail address or password is wrong'}}});
+    }
+  });
+
+  test('neither the password nor the token is stored', async () => {
+    const {id, token} = await join();
+    const [member] = await db.select().from(members).where(eq(members.id, id));
+    expect(member.passwordHash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2/);
+    const stored = await db.select().from(sessions).where(eq(sessions.ownerId, id));
+    expect(stored).toHaveLength(1);
+    expect(JSON.stringify(stored)).not.toContain(token);
+    expect((await callerAt(url, stored[0].tokenHash)('GET', '/me')).status).toBe(401);
+  });
+
+  test('signing out ends that session only', async () => {
+    const {email, password, call} = await join();
+    const secondDevice = callerAt(url, (await asNobody('POST', '/auth/login', {email, password})).body.token);
+    expect((await call('POST', '/auth/logout')).status).toBe(204);
+    expect((await call('GET', '/me')).status).toBe(401);
+    expect((await secondDevice('GET', '/me')).status).toBe(200);
+  });
+});
+
+describe('the account', () => {
+  test('an edit changes only what it names', async () => {
+    const {call} = await join();
+    const before = (await call('GET', '/me')).body;
+    const edit = {displayName: '<b>Ann</b> 🐕', menuGolf: true, units: 'mi', mapStyle: 'night'};
+    await call('PATCH', '/me', {...edit, email: 'other@example.com'});
+    expect((await call('PATCH', '/me', {})).body).toEqual({...before, ...edit});
+  });
+
+  test('a replaced profile photo is removed', async () => {
+    const {call, upload} = await join();
+    const [first, second] = [(await upload()).body.url, (await upload()).body.url];
+    await call('PATCH', '/me', {photoUrl: first});
+    await call('PATCH', '/me', {tourDone: true});
+    expect((await call('GET', first)).status).toBe(200);
+    await call('PATCH', '/me', {photoUrl: second});
+    expect([(await call('GET', first)).status, (await call('GET', second)).status]).toEqual([404, 200]);
+  });
+
+  test('deleting it leaves no row and no file, and its token is dead', async () => {
+    async function rowCounts() {
+      const {rows} = await db.execute(sql`select tablename from pg_tables where schemaname = 'public' order by 1`);
+      return Promise.all(rows.map(async ({tablename}) => [tablename, await db.$count(sql`${sql.identifier(tablename)}`)]));
+    }
+    const before = {rows: await rowCounts(), files: await picturesIn(mediaDir)};
+    const {call, upload} = await join();
+    const photo = (await upload()).body;
+    await upload();
+    for (const entry of [walkOf({tags: [tagOf({photoUrl: photo.url})]}), entryOf('photo', {photos: [photo]}), gymOf(), shaveOf(), pokerOf()]) {
+      expect((await call('POST', '/entries', entry)).status).toBe(200);
+    }
+    await call('POST', '/saved-routes', routeOf());
+    await call('DELETE', `/entries/${crypto.randomUUID()}`);
+
+    expect((await call('DELETE', '/me')).status).toBe(204);
+    expect({rows: await rowCounts(), files: await picturesIn(mediaDir)}).toEqual(before);
+    expect((await call('GET', '/me')).status).toBe(401);
+  });
+});
