@@ -1,62 +1,62 @@
-import {latToY, lngToX, type Viewport, worldWidthPx} from '../geo/mercator';
-import {CELL, gatherSpots, NONE} from './gatherSpots';
-import {lineUpStarts, pinOfRun} from './lineUpStarts';
+import {latToY, lngToX, type Viewport} from '../geo/mercator';
+import {CELL, gatherSpots} from './gatherSpots';
+import {layOutTree, type PinTree} from './layOutTree';
+import {type LineUp, lineUpStarts, pinOfRun} from './lineUpStarts';
 import {mergeRadius, mergeSpots} from './mergeSpots';
 import {PIN_PX, type Pin, type PinIndex, type Start} from './pinTypes';
+import {pinNodeAbove, runEndAt, searchTree} from './searchTree';
+import {sortWestToEast} from './sortWestToEast';
 
-/** Works out the pins of every zoom at once. Starts that are not valid coordinates are left out. */
-export function buildPinIndex(input: readonly Start[]): PinIndex {
-  const spots = gatherSpots(input);
-  const tree = mergeSpots(input, spots);
-  const lineUp = lineUpStarts(input, spots, tree);
-  const {xs, ys, sizes} = spots;
-  const {roots, parents, gaps, farthestChildren, nearerSiblings, weights, reaches} = tree;
-  const {starts, firsts} = lineUp;
+function nodesInView(tree: PinTree, {lat, lng, width, height}: Viewport, radius: number): number[] {
+  const halfWidth = (width / 2 / PIN_PX + 1) * radius;
+  const halfHeight = (height / 2 / PIN_PX + 1) * radius;
+  const x = lngToX(lng) - halfWidth;
+  const y = latToY(lat);
+  if (!(width > 0 && height > 0 && Number.isFinite(x + y))) return [];
+  const top = y - halfHeight;
+  const bottom = y + halfHeight;
+  if (halfWidth >= 0.5) return searchTree(tree, radius, {left: 0, top, right: 1, bottom});
+  const left = x - Math.floor(x);
+  const right = left + 2 * halfWidth;
+  const nodes = searchTree(tree, radius, {left, top, right, bottom});
+  return right < 1 ? nodes : nodes.concat(searchTree(tree, radius, {left: 0, top, right: right - 1, bottom}));
+}
 
-  /** The spots in a box that are pins at a merge radius. The tree is its own spatial index: a branch out of reach is skipped. */
-  function spotsIn(x: number, y: number, halfWidth: number, halfHeight: number, radius: number): number[] {
-    const found: number[] = [];
-    const pending = Array.from(roots);
-    for (let spot = pending.pop(); spot !== undefined; spot = pending.pop()) {
-      const dx = Math.abs(xs[spot]! - x);
-      const outside = Math.max(Math.min(dx, 1 - dx) - halfWidth, Math.abs(ys[spot]! - y) - halfHeight);
-      if (!(outside <= reaches[spot]!)) continue;
-      if (outside <= 0) found.push(spot);
-      for (let child = farthestChildren[spot]!; child >= 0 && gaps[child]! >= radius; child = nearerSiblings[child]!) pending.push(child);
-    }
-    return found;
-  }
+function toPinIndex(tree: PinTree, lineUp: LineUp): PinIndex {
+  const {runStarts} = tree;
+  const {starts} = lineUp;
 
-  function pinAt(spot: number, radius: number): Pin {
-    let end = firsts[spot]! + weights[spot]!;
-    for (let child = farthestChildren[spot]!; child >= 0 && gaps[child]! >= radius; child = nearerSiblings[child]!) end = firsts[child]!;
-    return pinOfRun(lineUp, firsts[spot]!, end);
-  }
+  const pinAt = (node: number, radius: number): Pin => pinOfRun(lineUp, runStarts[node]!, runEndAt(tree, node, radius));
 
-  function spotOf({id, lat, lng}: Omit<Start, 'type'>): number {
-    const holdsStart = (spot: number): boolean => starts.slice(firsts[spot], firsts[spot]! + sizes[spot]!).some((start) => start.id === id);
-    return spotsIn(lngToX(lng), latToY(lat), CELL, CELL, 0).find(holdsStart) ?? NONE;
+  function nodeOf({id, lat, lng}: Omit<Start, 'type'>): number | undefined {
+    const [x, y] = [lngToX(lng), latToY(lat)];
+    return searchTree(tree, 0, {left: x - CELL, top: y - CELL, right: x + CELL, bottom: y + CELL})
+      .find((node) => starts.slice(runStarts[node], runEndAt(tree, node, 0)).some((start) => start.id === id));
   }
 
   return {
-    pinsIn({lat, lng, zoom, width, height}: Viewport) {
-      if (!(width > 0 && height > 0 && Number.isFinite(zoom))) return [];
-      const scale = worldWidthPx(zoom);
-      const radius = mergeRadius(zoom);
-      const x = lngToX(lng);
-      return spotsIn(x - Math.floor(x), latToY(lat), (width / 2 + PIN_PX) / scale, (height / 2 + PIN_PX) / scale, radius)
-        .map((spot) => pinAt(spot, radius));
+    pinsIn(view) {
+      const radius = mergeRadius(view.zoom);
+      const nodes = nodesInView(tree, view, radius);
+      const pins = new Array<Pin>(nodes.length);
+      for (let i = 0, count = nodes.length; i < count; i++) pins[i] = pinAt(nodes[i]!, radius);
+      return pins;
     },
     membersOf(pin) {
-      const spot = spotOf(pin);
-      return spot === NONE ? [] : starts.slice(firsts[spot], firsts[spot]! + pin.count);
+      const node = nodeOf(pin);
+      return node === undefined ? [] : starts.slice(runStarts[node], runStarts[node]! + pin.count);
     },
     pinHolding(start, zoom) {
       const radius = mergeRadius(zoom);
-      let spot = spotOf(start);
-      if (spot === NONE) return undefined;
-      while (gaps[spot]! < radius) spot = parents[spot]!;
-      return pinAt(spot, radius);
+      const node = nodeOf(start);
+      return node === undefined ? undefined : pinAt(pinNodeAbove(tree, node, radius), radius);
     },
   };
+}
+
+/** Works out the pins of every zoom at once. Starts that are not valid coordinates are left out. */
+export function buildPinIndex(starts: readonly Start[]): PinIndex {
+  const spots = sortWestToEast(gatherSpots(starts));
+  const layout = layOutTree(spots, mergeSpots(starts, spots));
+  return toPinIndex(layout.tree, lineUpStarts(starts, spots, layout));
 }

@@ -1,3 +1,4 @@
+import {isOnEarth} from '../geo/isOnEarth';
 import {latToY, lngToX, MAX_ZOOM, worldWidthPx} from '../geo/mercator';
 import type {Start} from './pinTypes';
 
@@ -6,16 +7,16 @@ export const CELL = 28 / worldWidthPx(MAX_ZOOM);
 
 export const NONE = -1;
 
-/** A spot is the starts of one cell, standing on the one with the lowest id: its lead. */
+/** A spot is the starts of one cell, standing on the one with the lowest id: its lead. Starts go by their place in the input. */
 export type Spots = {
   count: number;
-  /** By spot: its lead's place on the unit world, its lead's number in the input, and how many starts it has. */
+  /** By spot: its lead, the lead's place on the unit world, and how many starts it has. */
+  leads: Int32Array;
   xs: Float64Array;
   ys: Float64Array;
-  leads: Int32Array;
   sizes: Int32Array;
-  /** By start: its spot, or NONE if it is not a valid coordinate. */
-  spotOfStart: Int32Array;
+  /** By start: the next in its spot, or NONE. The lead heads the list. */
+  followers: Int32Array;
 };
 
 /** One less than a power of two, for a hash table at most half full. */
@@ -23,42 +24,43 @@ export const hashMask = (entries: number): number => 2 ** (33 - Math.clz32(entri
 
 export function gatherSpots(starts: readonly Start[]): Spots {
   const total = starts.length;
+  const leads = new Int32Array(total);
   const xs = new Float64Array(total);
   const ys = new Float64Array(total);
-  const leads = new Int32Array(total);
   const sizes = new Int32Array(total);
-  const spotOfStart = new Int32Array(total);
+  const followers = new Int32Array(total).fill(NONE);
   const mask = hashMask(total);
   const table = new Int32Array(mask + 1).fill(NONE);
-  const cell = CELL;
+  const cellsPerWorld = 1 / CELL;
   let count = 0;
 
-  for (let i = 0; i < total; i++) {
-    const {id, lat, lng} = starts[i]!;
-    if (!(lat >= -90 && lat <= 90 && lng >= -180 && lng <= 180)) {
-      spotOfStart[i] = NONE;
-      continue;
-    }
+  for (let start = 0; start < total; start++) {
+    const {id, lat, lng} = starts[start]!;
+    if (!isOnEarth(lat, lng)) continue;
     const x = lngToX(lng);
     const y = latToY(lat);
-    const column = x / cell | 0;
-    const row = y / cell | 0;
+    const column = x * cellsPerWorld | 0;
+    const row = y * cellsPerWorld | 0;
 
     let slot = ((column & 0xffff) * 20_011 + (row & 0xffff) * 7_919) & mask;
     let spot = table[slot]!;
-    while (spot >= 0 && ((xs[spot]! / cell | 0) !== column || (ys[spot]! / cell | 0) !== row)) {
+    while (spot >= 0 && ((xs[spot]! * cellsPerWorld | 0) !== column || (ys[spot]! * cellsPerWorld | 0) !== row)) {
       slot = (slot + 1) & mask;
       spot = table[slot]!;
     }
-    const isNew = spot < 0;
-    if (isNew) spot = table[slot] = count++;
-    if (isNew || id < starts[leads[spot]!]!.id) {
+
+    const lead = spot < 0 ? NONE : leads[spot]!;
+    if (spot < 0) spot = table[slot] = count++;
+    sizes[spot]!++;
+    if (lead < 0 || id < starts[lead]!.id) {
+      followers[start] = lead;
+      leads[spot] = start;
       xs[spot] = x;
       ys[spot] = y;
-      leads[spot] = i;
+    } else {
+      followers[start] = followers[lead]!;
+      followers[lead] = start;
     }
-    sizes[spot]!++;
-    spotOfStart[i] = spot;
   }
-  return {count, xs: xs.slice(0, count), ys: ys.slice(0, count), leads, sizes: sizes.slice(0, count), spotOfStart};
+  return {count, leads, xs, ys, sizes, followers};
 }

@@ -1,69 +1,61 @@
-import type {EntryType} from '../entries/entryKinds';
-import type {Spots} from './gatherSpots';
-import type {MergeTree} from './mergeSpots';
+import {ENTRY_TYPES, type EntryType} from '../entries/entryKinds';
+import {NONE, type Spots} from './gatherSpots';
+import type {Layout} from './layOutTree';
 import type {Pin, Start} from './pinTypes';
 
 /** The starts in an order where every pin, at every zoom, is one unbroken run that begins with its lead. */
 export type LineUp = {
   starts: Start[];
-  /** By spot: where its run begins. */
-  firsts: Int32Array;
-  /** For each type present: how many starts of that type come before each place. */
-  tallies: {type: EntryType; before: Int32Array}[];
+  /** A row for each place and a column for each of ENTRY_TYPES: how many starts of that type come before that place. */
+  tallies: Int32Array;
 };
 
-/** A spot's run is its own starts, then its children's runs from the nearest to the farthest. */
-function placeSpots({roots, weights, farthestChildren, nearerSiblings}: MergeTree): {firsts: Int32Array; total: number} {
-  const firsts = new Int32Array(weights.length);
-  const queue = new Int32Array(weights.length);
-  let total = 0;
-  queue.set(roots);
-  roots.forEach((root) => {
-    firsts[root] = total;
-    total += weights[root]!;
-  });
-  for (let i = 0, queued = roots.length; i < queued; i++) {
-    const spot = queue[i]!;
-    let end = firsts[spot]! + weights[spot]!;
-    for (let child = farthestChildren[spot]!; child >= 0; child = nearerSiblings[child]!) {
-      firsts[child] = end -= weights[child]!;
-      queue[queued++] = child;
-    }
+const COLUMNS = ENTRY_TYPES.length;
+
+function tally(columnAt: Uint8Array): Int32Array {
+  const tallies = new Int32Array((columnAt.length + 1) * COLUMNS);
+  const seen = new Int32Array(COLUMNS);
+  for (let place = 0, count = columnAt.length; place < count;) {
+    seen[columnAt[place]!]!++;
+    tallies.set(seen, ++place * COLUMNS);
   }
-  return {firsts, total};
+  return tallies;
 }
 
-function tally(types: readonly EntryType[], type: EntryType): Int32Array {
-  const before = new Int32Array(types.length + 1);
-  for (let i = 0, seen = 0, count = types.length; i < count;) {
-    if (types[i] === type) seen++;
-    before[++i] = seen;
+export function lineUpStarts(input: readonly Start[], {followers}: Spots, {tree: {runStarts}, leads, startCount}: Layout): LineUp {
+  const places = new Int32Array(input.length).fill(NONE);
+  for (let node = 0, count = leads.length; node < count; node++) {
+    for (let start = leads[node]!, place = runStarts[node]!; start >= 0; start = followers[start]!) places[start] = place++;
   }
-  return before;
+  const starts = new Array<Start>(startCount);
+  const columnAt = new Uint8Array(startCount);
+  for (let start = 0, count = input.length; start < count; start++) {
+    const place = places[start]!;
+    if (place < 0) continue;
+    starts[place] = input[start]!;
+    columnAt[place] = ENTRY_TYPES.indexOf(input[start]!.type);
+  }
+  return {starts, tallies: tally(columnAt)};
 }
 
-export function lineUpStarts(input: readonly Start[], {spotOfStart, leads}: Spots, tree: MergeTree): LineUp {
-  const {firsts, total} = placeSpots(tree);
-  const lastFilled = firsts.slice();
-  const starts = new Array<Start>(total);
-  const types = new Array<EntryType>(total);
-  for (let i = 0, count = input.length; i < count; i++) {
-    const spot = spotOfStart[i]!;
-    if (spot < 0) continue;
-    const place = leads[spot] === i ? firsts[spot]! : ++lastFilled[spot]!;
-    types[place] = (starts[place] = input[i]!).type;
-  }
-  return {starts, firsts, tallies: [...new Set(types)].map((type) => ({type, before: tally(types, type)}))};
-}
+/** Spelled out, as an object of fixed shape is made several times faster than one filled in a loop. */
+const countTypes = (tallies: Int32Array, from: number, to: number): Record<EntryType, number> => ({
+  walk: tallies[to++]! - tallies[from++]!,
+  run: tallies[to++]! - tallies[from++]!,
+  bike: tallies[to++]! - tallies[from++]!,
+  kayak: tallies[to++]! - tallies[from++]!,
+  wheelchair: tallies[to++]! - tallies[from++]!,
+  golf: tallies[to++]! - tallies[from++]!,
+  gym: tallies[to++]! - tallies[from++]!,
+  photo: tallies[to++]! - tallies[from++]!,
+  shave: tallies[to++]! - tallies[from++]!,
+  poker: tallies[to]! - tallies[from]!,
+});
 
-/** The pin of the run from `first` up to `end`. */
+const ONE_OF = Object.fromEntries(ENTRY_TYPES.map((type) => [type, Object.freeze({[type]: 1})]));
+
 export function pinOfRun({starts, tallies}: LineUp, first: number, end: number): Pin {
-  const {id, lat, lng} = starts[first]!;
-  const typeCounts: Pin['typeCounts'] = {};
-  for (let i = 0; i < tallies.length; i++) {
-    const {type, before} = tallies[i]!;
-    const count = before[end]! - before[first]!;
-    if (count > 0) typeCounts[type] = count;
-  }
-  return {id, lat, lng, count: end - first, typeCounts};
+  const {id, lat, lng, type} = starts[first]!;
+  const count = end - first;
+  return {id, lat, lng, count, typeCounts: count === 1 ? ONE_OF[type]! : countTypes(tallies, first * COLUMNS, end * COLUMNS)};
 }

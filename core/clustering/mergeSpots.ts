@@ -2,48 +2,50 @@ import {MAX_ZOOM, worldWidthPx} from '../geo/mercator';
 import {findNeighbours, type Neighbours} from './findNeighbours';
 import {NONE, type Spots} from './gatherSpots';
 import {PIN_PX, type Start} from './pinTypes';
-import {sortWestToEast} from './sortWestToEast';
+import {countTo} from './sortWestToEast';
+
+/** A round that leaves this share of its spots standing has room to skip a zoom. It affects only the speed. */
+const QUIET_ROUND = 0.9;
 
 /** Pins merge under this distance on the unit world. */
 export const mergeRadius = (zoom: number): number => PIN_PX / worldWidthPx(Math.max(0, Math.min(MAX_ZOOM, zoom)));
 
-/** Every merge at every zoom, by spot. A spot is a pin while its gap is at least the zoom's merge radius. */
-export type MergeTree = {
-  /** The spots that never merge. */
-  roots: Int32Array;
-  /** The spot that it merges into, or NONE, and how far away that is. */
+/** Every merge at every zoom. */
+export type Merges = {
+  /** By spot: the spot that it merges into and how far away that is, or NONE and Infinity. */
   parents: Int32Array;
   gaps: Float64Array;
-  /** Its children are a linked list, from the farthest to the nearest. */
-  farthestChildren: Int32Array;
-  nearerSiblings: Int32Array;
-  /** How many starts it has with all its descendants, and a distance within which they all lie. */
+  /** By spot: how many starts and spots its branch holds. */
   weights: Int32Array;
-  reaches: Float64Array;
+  branchSizes: Int32Array;
+  /** The spots in the order that they merged: children before their parent, and the nearer child first. The roots come last. */
+  order: Int32Array;
+  merged: number;
 };
 
+/** The lower id. Should an id come twice, one must still win, or a walk could circle for ever. */
+const winsTie = (ids: readonly string[], a: number, b: number): boolean => a < b ? ids[a]! <= ids[b]! : ids[a]! < ids[b]!;
+
 /** The heavier spot keeps its place, so a start moves only to a pin at least twice the size: merging cannot chain. */
-function merge(tree: MergeTree, ids: readonly string[], a: number, b: number, gap: number): void {
-  const {weights, reaches, farthestChildren} = tree;
-  const lead = weights[a]! - weights[b]!;
-  const parent = lead > 0 || (lead === 0 && ids[a]! < ids[b]!) ? a : b;
+function merge(merges: Merges, ids: readonly string[], a: number, b: number, gap: number): void {
+  const {weights, branchSizes} = merges;
+  const advantage = weights[a]! - weights[b]!;
+  const parent = advantage > 0 || (advantage === 0 && winsTie(ids, a, b)) ? a : b;
   const child = parent === a ? b : a;
-  tree.parents[child] = parent;
-  tree.gaps[child] = gap;
-  tree.nearerSiblings[child] = farthestChildren[parent]!;
-  farthestChildren[parent] = child;
+  merges.parents[child] = parent;
+  merges.gaps[child] = gap;
+  merges.order[merges.merged++] = child;
   weights[parent]! += weights[child]!;
-  const reach = gap + reaches[child]!;
-  if (reach > reaches[parent]!) reaches[parent] = reach;
+  branchSizes[parent]! += branchSizes[child]!;
 }
 
 /**
  * Merges until no neighbours are left. It walks from spot to nearest spot until two are each other's nearest.
  * No other merge can come between those two, so the result is that of taking the closest pair first, with no sorting.
  */
-function mergeNeighbours(tree: MergeTree, ids: readonly string[], standing: Int32Array, neighbours: Neighbours): void {
-  const {firstLinks, spots, squaredGaps, nextLinks} = neighbours;
-  const {parents} = tree;
+function mergeNeighbours(merges: Merges, ids: readonly string[], standing: Int32Array, neighbours: Neighbours): void {
+  const {firstLinks, targets, squaredGaps, nextLinks} = neighbours;
+  const {parents} = merges;
   const walk: number[] = [];
   for (let i = 0, count = standing.length; i < count; i++) {
     if (firstLinks[standing[i]!]! < 0) continue;
@@ -53,10 +55,10 @@ function mergeNeighbours(tree: MergeTree, ids: readonly string[], standing: Int3
       let nearest = -1;
       let least = 1;
       for (let link = parents[spot]! < 0 ? firstLinks[spot]! : -1; link >= 0; link = nextLinks[link]!) {
-        const squaredGap = squaredGaps[link]!;
+        const squaredGap = squaredGaps[link >> 1]!;
         if (squaredGap > least) continue;
-        const other = spots[link]!;
-        if (parents[other]! >= 0 || (squaredGap === least && ids[other]! > ids[nearest]!)) continue;
+        const other = targets[link]!;
+        if (parents[other]! >= 0 || (squaredGap === least && winsTie(ids, nearest, other))) continue;
         nearest = other;
         least = squaredGap;
       }
@@ -64,7 +66,7 @@ function mergeNeighbours(tree: MergeTree, ids: readonly string[], standing: Int3
         firstLinks[spot] = -1;
         step--;
       } else if (step > 0 && nearest === walk[step - 1]) {
-        merge(tree, ids, spot, nearest, Math.sqrt(least));
+        merge(merges, ids, spot, nearest, Math.sqrt(least));
         step--;
       } else {
         walk[++step] = nearest;
@@ -83,24 +85,28 @@ function dropMerged(standing: Int32Array, parents: Int32Array): Int32Array {
 }
 
 /** Merges in rounds of growing radius. Each round leaves its spots that far apart, so the next finds few neighbours. */
-export function mergeSpots(starts: readonly Start[], spots: Spots): MergeTree {
+export function mergeSpots(starts: readonly Start[], spots: Spots): Merges {
   const {count, leads} = spots;
-  const ids: string[] = [];
+  const ids = new Array<string>(count);
   for (let spot = 0; spot < count; spot++) ids[spot] = starts[leads[spot]!]!.id;
-  let standing = sortWestToEast(spots.xs);
-  const tree: MergeTree = {
-    roots: standing,
+  const merges: Merges = {
     parents: new Int32Array(count).fill(NONE),
     gaps: new Float64Array(count).fill(Infinity),
-    farthestChildren: new Int32Array(count).fill(NONE),
-    nearerSiblings: new Int32Array(count).fill(NONE),
     weights: spots.sizes.slice(),
-    reaches: new Float64Array(count),
+    branchSizes: new Int32Array(count).fill(1),
+    order: new Int32Array(count),
+    merged: 0,
   };
-  const firstLinks = new Int32Array(count).fill(NONE);
-  for (let zoom = MAX_ZOOM; zoom >= 0; zoom--) {
-    mergeNeighbours(tree, ids, standing, findNeighbours(spots, standing, mergeRadius(zoom), firstLinks));
-    standing = dropMerged(standing, tree.parents);
+  let standing = countTo(count);
+  let neighbours: Neighbours | undefined;
+  for (let zoom = MAX_ZOOM; ;) {
+    const before = standing.length;
+    neighbours = findNeighbours(spots, standing, mergeRadius(zoom), neighbours);
+    mergeNeighbours(merges, ids, standing, neighbours);
+    standing = dropMerged(standing, merges.parents);
+    if (zoom <= 0) break;
+    zoom -= standing.length > before * QUIET_ROUND ? 2 : 1;
   }
-  return {...tree, roots: standing.slice()};
+  merges.order.set(standing, merges.merged);
+  return merges;
 }

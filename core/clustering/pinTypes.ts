@@ -8,7 +8,7 @@ export const PIN_PX = 40;
 /** Where an entry began. */
 export type Start = Position & {id: string; type: EntryType};
 
-/** One or more starts. It has the id and position of one of them. */
+/** One or more starts. It has the id and position of one of them. A type that it lacks is missing or 0. */
 export type Pin = Position & {id: string; count: number; typeCounts: Partial<Record<EntryType, number>>};
 
 export type PinIndex = {

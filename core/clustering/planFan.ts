@@ -27,13 +27,19 @@ function roomForPins(view: Viewport, insets: Insets): Area {
 
 const clash = (a: Leader, b: Leader): boolean => isInTheWay(a.tip, b) || isInTheWay(b.tip, a) || leadersCross(a, b);
 
+/** Four or more pins read as a ring, and a pin inside it as one that slipped. */
+function encloses(ring: readonly Leader[], point: ScreenPoint): boolean {
+  const centre = centreOf(ring.map(({tip}) => tip));
+  return ring.length >= 4 && gapPx(point, centre) < gapPx(ring[0]!.tip, centre) + PIN_PX / 2;
+}
+
 /** Gives each group of two or more its own ring. One that has no room takes in the nearest group, and all begin again. */
 function layOut(groups: readonly ScreenPoint[][], area: Area): Leader[] {
   const singles = groups.filter((group) => group.length === 1).flat();
   const placed: Leader[] = [];
   const isFree = (leader: Leader): boolean => !singles.some((single) => isInTheWay(single, leader)) && !placed.some((other) => clash(leader, other));
   for (const group of groups.filter(({length}) => length > 1)) {
-    const ring = ringsAround(group, area).find((leaders) => leaders.every(isFree));
+    const ring = ringsAround(group, area).find((leaders) => leaders.every(isFree) && !singles.some((single) => encloses(leaders, single)));
     if (ring) {
       placed.push(...ring);
       continue;

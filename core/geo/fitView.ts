@@ -1,3 +1,4 @@
+import {isOnEarth} from './isOnEarth';
 import {latToY, lngToX, type Viewport, worldWidthPx, xToLng, yToLat} from './mercator';
 import type {Position} from './position';
 
@@ -40,7 +41,8 @@ export function worldBounds(positions: readonly Position[]): Area {
 
 /** The closest camera that shows every position in the clear part of the map. With no positions, the whole world. */
 export function fitView(positions: readonly Position[], size: MapSize, {insets = {}, paddingPx = 0, minZoom = 0, maxZoom}: FitOptions): Viewport {
-  const bounds = positions.length > 0 ? worldBounds(positions) : {left: 0, right: 1, top: 0, bottom: 1};
+  const valid = positions.filter(({lat, lng}) => isOnEarth(lat, lng));
+  const bounds = valid.length > 0 ? worldBounds(valid) : {left: 0, right: 1, top: 0, bottom: 1};
   const area = clearArea(size, insets, paddingPx);
   const zoomToFit = (roomPx: number, span: number): number => Math.log2((roomPx > 1 ? roomPx : 1) / worldWidthPx(0) / span);
   const zoom = Math.max(minZoom, Math.min(
