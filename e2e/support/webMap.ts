@@ -1,6 +1,9 @@
 import {type Page, expect} from '@playwright/test';
 import type {Viewport} from '@journal/core/geo/mercator';
 
+/** Software WebGL on a busy machine is slow to finish a frame. */
+const PATIENT = {timeout: 60_000};
+
 const mapOf = (page: Page) => page.locator('.maplibregl-map:visible');
 
 export const mapCanvas = (page: Page) => mapOf(page).locator('canvas');
@@ -10,7 +13,7 @@ export const mapPins = (page: Page) => mapOf(page).getByRole('button');
 
 /** Waits until the camera has stopped and everything is drawn, and gives the view. */
 export async function restingView(page: Page): Promise<Viewport> {
-  await expect(mapOf(page)).toHaveAttribute('aria-busy', 'false');
+  await expect(mapOf(page)).toHaveAttribute('aria-busy', 'false', PATIENT);
   await expect(mapOf(page).locator('[inert]')).toHaveCount(0);
   return JSON.parse((await mapOf(page).getAttribute('data-view'))!);
 }
@@ -19,7 +22,7 @@ export async function restingView(page: Page): Promise<Viewport> {
 export async function steerMap(page: Page, key: string): Promise<Viewport> {
   const before = JSON.stringify(await restingView(page));
   await mapCanvas(page).press(key);
-  await expect(mapOf(page)).not.toHaveAttribute('data-view', before);
+  await expect(mapOf(page)).not.toHaveAttribute('data-view', before, PATIENT);
   return restingView(page);
 }
 

@@ -95,6 +95,24 @@ describe('camera', () => {
     expect(rests().slice(1)).toMatchObject([{view: near({...TARGET, zoom: 18})}]);
   });
 
+  test('a gesture rests too when its last event never comes', async () => {
+    const {rests} = await show();
+    fireEvent(screen.getByTestId('native-map'), 'touchStart');
+    topMap().view.zoom = 12;
+    act(() => topMap().emit('onRegionChange', true));
+    await wait(2000);
+    expect(rests().slice(1)).toMatchObject([{view: near({zoom: 12}), isByMember: true}]);
+  });
+
+  test('a move that the map missed while off screen is made when it is ready again', async () => {
+    const {map, rests} = await show();
+    jest.spyOn(topMap(), 'animateToRegion').mockImplementationOnce(() => {});
+    act(() => map.moveTo(TARGET));
+    act(() => topMap().props.onMapReady());
+    await wait(2000);
+    expect(rests().slice(1)).toMatchObject([{view: near(TARGET)}]);
+  });
+
   test('a move to where the map already is still rests', async () => {
     const {map, rests} = await show();
     act(() => map.moveTo({...HOME, zoom: 15}));

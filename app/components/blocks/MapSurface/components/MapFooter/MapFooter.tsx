@@ -11,9 +11,9 @@ type MapFooterProps = {feed: ViewFeed; bottomInset: number; note: string};
 export const MapFooter: FC<MapFooterProps> = ({feed, bottomInset, note}) => {
   const colors = MAP_COLORS[use(MapStyleContext)];
   return (
-    <View className="absolute left-s right-64 items-start gap-3" style={{bottom: bottomInset + 5, pointerEvents: 'none'}}>
+    <View className="absolute left-7 right-76 items-start gap-2" style={{bottom: bottomInset + 5, pointerEvents: 'none'}}>
       <ScaleBar feed={feed} />
-      <Text className="rounded-control text-[11px]" style={{color: colors.label, backgroundColor: `${colors.land}cc`}}>{note}</Text>
+      <Text className="rounded-control px-3 text-[11px]" style={{color: colors.label, backgroundColor: `${colors.land}cc`}}>{note}</Text>
     </View>
   );
 };

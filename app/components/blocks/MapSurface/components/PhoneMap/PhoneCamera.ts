@@ -11,6 +11,8 @@ const GRACE_MS = 500;
 /** Turns the maps' region events, which can be missed, repeated or empty, into view changes that end in exactly one rest. */
 export class PhoneCamera {
   private isTouched = false;
+  private map?: MapView;
+  private target?: Camera;
   private check?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly feed: ViewFeed) {}
@@ -22,28 +24,45 @@ export class PhoneCamera {
 
   readonly noteMove = (region: Region): void => {
     const camera = cameraOfRegion(region, this.feed.view.width);
-    if (camera && !this.isShowing(camera)) this.feed.report(camera, {isResting: false, isByMember: this.isTouched});
+    if (!camera || this.isShowing(camera)) return;
+    if (this.isTouched || !this.target) this.expectRest(camera, 0);
+    this.feed.report(camera, {isResting: false, isByMember: this.isTouched});
   };
 
   readonly noteRest = (region: Region): void => this.rest(cameraOfRegion(region, this.feed.view.width));
 
-  moveTo(map: MapView, target: Camera, durationMs: number): void {
-    this.stop();
+  /** Call each time the map says it is ready. Android says so anew when its screen comes back, having missed any move asked for meanwhile. */
+  attach(map: MapView): void {
+    this.map = map;
+    if (this.target) this.moveTo(this.target, 0);
+    else map.animateToRegion(regionOf(this.feed.view), 0);
+  }
+
+  moveTo(target: Camera, durationMs: number): void {
     this.isTouched = false;
-    const {width} = this.feed.view;
-    this.check = setTimeout(async () => {
-      const {check} = this;
-      const camera = await map.getMapBoundaries().then((bounds) => cameraOfBounds(bounds, width), () => undefined);
-      if (check === this.check) this.rest(camera ?? target);
-    }, durationMs + GRACE_MS);
+    this.expectRest(target, durationMs);
+    this.target = target;
     this.feed.report(this.feed.view, {isResting: false, isByMember: false});
-    map.animateToRegion(regionOf({...this.feed.view, ...target}), durationMs);
+    this.map?.animateToRegion(regionOf({...this.feed.view, ...target}), durationMs);
   }
 
   readonly stop = (): void => {
     clearTimeout(this.check);
     this.check = undefined;
+    this.target = undefined;
   };
+
+  /** Asks the map where it is once it should have stopped, in case it never says. */
+  private expectRest(likely: Camera, durationMs: number): void {
+    this.stop();
+    this.check = setTimeout(async () => {
+      const {check} = this;
+      const camera = await this.map?.getMapBoundaries().then((bounds) => cameraOfBounds(bounds, this.feed.view.width), () => undefined);
+      if (check !== this.check) return;
+      this.stop();
+      this.rest(camera ?? likely);
+    }, durationMs + GRACE_MS);
+  }
 
   private rest(camera: Camera | undefined): void {
     if (!camera || (this.feed.latest().isResting && this.isShowing(camera))) return;

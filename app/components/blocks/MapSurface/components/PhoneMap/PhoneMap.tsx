@@ -32,14 +32,13 @@ export const PhoneMap: FC<MapEngineProps> = ({ref, feed, mapStyle, ownPosition, 
   useEffect(() => camera.stop, [camera]);
 
   useImperativeHandle(ref, () => isReady ? {
-    moveTo: (target, durationMs) => map.current && camera.moveTo(map.current, target, durationMs),
+    moveTo: (target, durationMs) => camera.moveTo(target, durationMs),
     // view-shot cannot see Google's map.
     capture: async () => isApple ? captureRef(frame, IMAGE) : map.current?.takeSnapshot(IMAGE),
   } : undefined, [camera, isApple, isReady]);
 
   const start = (): void => {
-    // Android is ready anew each time that its screen comes back, and either map may have been asked to move while it loaded.
-    map.current?.animateToRegion(regionOf(feed.view), 0);
+    if (map.current) camera.attach(map.current);
     setReady(true);
   };
   const pressMarker = useLatestCallback((id: string) => {

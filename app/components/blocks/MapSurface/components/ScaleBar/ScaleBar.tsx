@@ -8,12 +8,12 @@ import type {ViewFeed} from '../../utils/ViewFeed';
 
 export const ScaleBar: FC<{feed: ViewFeed}> = ({feed}) => {
   const units = useUnits();
-  const color = MAP_COLORS[use(MapStyleContext)].label;
+  const {label: color, land} = MAP_COLORS[use(MapStyleContext)];
   // Two plain values, so that a pan renders nothing.
   const label = useSyncExternalStore(feed.subscribe, () => scaleOf(feed.view, units).label);
   const width = useSyncExternalStore(feed.subscribe, () => scaleOf(feed.view, units).width);
   return (
-    <View aria-hidden>
+    <View aria-hidden className="rounded-control px-3 pb-3" style={{backgroundColor: `${land}cc`}}>
       <Text className="font-figure text-caption" style={{color}}>{label}</Text>
       <View className="h-5" style={{width, borderColor: color, borderWidth: 1.5, borderTopWidth: 0}} />
     </View>
