@@ -40,6 +40,8 @@ export function createMap(container: HTMLElement, camera: Camera, {label, isStil
     locale: {'Map.Title': label},
     style: {
       version: 8,
+      // A transition keeps the map redrawing for 300 ms after its layers are set, with nothing to show for it.
+      transition: {duration: 0, delay: 0},
       layers: [],
       sources: {
         world: {type: 'vector', tiles: [`${FOLDER}/${MAP_FILES.worldTiles}`], maxzoom: MAP_FILES.worldMaxZoom},
