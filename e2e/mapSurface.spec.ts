@@ -1,11 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {toScreen} from '@journal/core/geo/mercator';
 import {seedEntries} from '@journal/server/testing/testApi';
-import type {Page} from '@playwright/test';
-import sharp from 'sharp';
 import {expect, test} from './support/fixtures';
 import {signIn, tap} from './support/steps';
-import {mapCanvas, mapPins, restingView, steerMap, zoomMapTo} from './support/webMap';
+import {colorAt, mapCanvas, mapPins, restingView, steerMap, zoomMapTo} from './support/webMap';
 
 // Rottnest Island, which the bundled coasts put in the sea.
 const START = {lat: -32, lng: 115.52};
@@ -19,12 +17,6 @@ const walk = () => ({
   durationSec: 1200,
   points: [0, 1, 2].map((step) => ({...START, lng: START.lng + step / 100, t: 1_714_550_400_000 + step * 600_000, accuracyM: 5})),
 });
-
-async function colorAt(page: Page, {x, y}: {x: number; y: number}) {
-  const box = (await mapCanvas(page).boundingBox())!;
-  const shot = await page.screenshot({clip: {x: box.x + Math.floor(x), y: box.y + Math.floor(y), width: 1, height: 1}});
-  return `#${(await sharp(shot).removeAlpha().raw().toBuffer()).toString('hex')}`;
-}
 
 const centreOf = async (locator) => {
   const {x, y, width, height} = await locator.boundingBox();

@@ -1,5 +1,6 @@
 import {type Page, expect} from '@playwright/test';
 import type {Viewport} from '@journal/core/geo/mercator';
+import sharp from 'sharp';
 
 /** Software WebGL on a busy machine is slow to finish a frame. */
 const PATIENT = {timeout: 60_000};
@@ -31,4 +32,11 @@ export async function zoomMapTo(page: Page, zoom: number): Promise<Viewport> {
   let view = await restingView(page);
   while (Math.abs(view.zoom - zoom) > 0.5) view = await steerMap(page, view.zoom < zoom ? 'Equal' : 'Minus');
   return view;
+}
+
+/** The colour on screen at a point of the map. */
+export async function colorAt(page: Page, {x, y}: {x: number; y: number}) {
+  const box = (await mapCanvas(page).boundingBox())!;
+  const shot = await page.screenshot({clip: {x: box.x + Math.floor(x), y: box.y + Math.floor(y), width: 1, height: 1}});
+  return `#${(await sharp(shot).removeAlpha().raw().toBuffer()).toString('hex')}`;
 }

@@ -13,8 +13,10 @@ export const captureMap = (map: MapLibreMap, credits: string, colors: MapColors)
     const margin = 5 * map.getPixelRatio();
     pen.drawImage(map.getCanvas(), 0, 0);
     pen.font = `${CREDIT_PX * map.getPixelRatio()}px system-ui`;
+    pen.fillStyle = colors.land;
+    pen.fillRect(0, height - 3 * margin, pen.measureText(credits).width + 2 * margin, 3 * margin);
     pen.fillStyle = colors.label;
-    pen.fillText(credits, margin, height - margin);
+    pen.fillText(credits, margin, height - 0.8 * margin);
     resolve(image.toDataURL('image/jpeg', 0.9));
   });
   map.triggerRepaint();

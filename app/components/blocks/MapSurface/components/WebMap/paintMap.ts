@@ -20,6 +20,8 @@ export function paintMap(map: MapLibreMap, mapStyle: MapStyle, basemapUrl: strin
   const colors = MAP_COLORS[mapStyle];
   if (!map.hasImage(gridImageOf(colors))) map.addImage(gridImageOf(colors), gridSquare(colors.grid));
   if (basemapUrl && !map.getSource('streets')) map.addSource('streets', {type: 'vector', url: `pmtiles://${new URL(basemapUrl, location.href)}`});
+  // Seen only past the world's edges: more Arctic above, and more Antarctica below.
+  map.once('render', () => map.getContainer().style.setProperty('background', `linear-gradient(${colors.water} 50%, ${colors.land} 50%)`));
 
   map.getLayersOrder().forEach((id) => map.removeLayer(id));
   [...worldLayers(colors), ...(basemapUrl ? streetLayers(colors) : []), townLayer(colors), ...routeLayers(mapStyle)]
