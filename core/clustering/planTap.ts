@@ -6,7 +6,7 @@ import {FAN_LIMIT, groupByPin, planFan} from './planFan';
 import {ringRadiusPx} from './ringsAround';
 
 /** Closer than this, a map has no streets left to show. */
-export const MAX_TAP_ZOOM = 19;
+const MAX_TAP_ZOOM = 19;
 
 const ONE_PLACE_M = 50;
 
