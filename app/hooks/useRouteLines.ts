@@ -4,7 +4,9 @@ import type {RouteIndex} from '@journal/core/lines/RouteIndex';
 import {useEffect, useRef, useState} from 'react';
 
 const NONE: RouteLine[] = [];
-const SLICE_MS = 3;
+/** The first slice shares its frame with the pins; later ones have a frame to themselves. */
+const FIRST_SLICE_MS = 3;
+const LATER_SLICE_MS = 6;
 /** Until the first lines are up, getting them matters more than a smooth frame. */
 const OPENING_SLICE_MS = 30;
 
@@ -17,13 +19,13 @@ export function useRouteLines(index: RouteIndex, view: Viewport | null, {types, 
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const work = (): void => {
-      const stopAt = Date.now() + (shown.current === NONE && !ids ? OPENING_SLICE_MS : SLICE_MS);
+    const work = (sliceMs: number): void => {
+      const stopAt = Date.now() + (shown.current === NONE && !ids ? OPENING_SLICE_MS : sliceMs);
       const found = view ? index.linesIn(view, {types, ids}, () => Date.now() >= stopAt) : NONE;
-      if (!found) timer = setTimeout(work, 0);
+      if (!found) timer = setTimeout(() => work(LATER_SLICE_MS), 0);
       else if (!areSame(found, shown.current)) setLines(shown.current = found);
     };
-    work();
+    work(FIRST_SLICE_MS);
     return () => clearTimeout(timer);
   }, [index, view, types, ids]);
 

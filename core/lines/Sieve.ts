@@ -1,6 +1,6 @@
 import type {Area} from '../geo/fitView';
 import {NEXT, POINTS, REACH} from './PieceStore';
-import {cellAt, EDGE_FIELDS, GRID, stepsAlong} from './tileGrid';
+import {cellAt, EDGE_FIELDS, forCellsAround, GRID, isCrowded, stepsAlong} from './tileGrid';
 
 /** Clipped edges stay just inside the tile, so no cell is ever out of range. */
 const LOW = 1e-6;
@@ -14,6 +14,9 @@ const mayCross = (from: number, to: number): boolean => (from > LOW || to > LOW)
 export class Sieve {
   readonly kept: number[] = [];
   private readonly ink = new Uint8Array(GRID * GRID);
+  private readonly inkCell = (cell: number): void => {
+    this.ink[cell] = 1;
+  };
 
   constructor(private readonly tile: Area) {}
 
@@ -54,8 +57,13 @@ export class Sieve {
   private offer(ax: number, ay: number, bx: number, by: number, reach: number): void {
     // Dropping an edge that stays in one cell is what simplifies a line as the map zooms out.
     if (cellAt(ax, ay) === cellAt(bx, by) || this.isInked(ax, ay, bx - ax, by - ay)) return;
-    const steps = stepsAlong(bx - ax, by - ay, 1);
-    for (let step = 0; step <= steps; step++) this.ink[cellAt(ax + (bx - ax) * step / steps, ay + (by - ay) * step / steps)] = 1;
+    const isWide = isCrowded(this.kept);
+    const steps = stepsAlong(bx - ax, by - ay, isWide ? 2 : 1);
+    for (let step = 0; step <= steps; step++) {
+      const cell = cellAt(ax + (bx - ax) * step / steps, ay + (by - ay) * step / steps);
+      if (isWide) forCellsAround(cell, 1, this.inkCell);
+      else this.ink[cell] = 1;
+    }
     this.kept.push(ax, ay, bx, by, reach);
   }
 
@@ -65,7 +73,8 @@ export class Sieve {
     const stepX = dx / steps;
     const stepY = dy / steps;
     for (let step = 0; step <= steps; step++, x += stepX, y += stepY) {
-      if (!ink[cellAt(x, y)]) return false;
+      // `cellAt`, written out: this is the hottest line, and Hermes does not inline it.
+      if (!ink[(y | 0) * GRID + (x | 0)]) return false;
     }
     return true;
   }

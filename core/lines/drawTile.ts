@@ -26,7 +26,7 @@ export function drawTile(edges: readonly number[], tile: Area, kind: Route['type
     const points = knots.map((_, index) => ({lat: yToLat(xy[2 * index + 1]!), lng: xToLng(xy[2 * index]!)}));
     placed.push({box, line: {id: `${tileId}/${placed.length}`, kind, points}});
   };
-  for (const tour of edges.length ? tourKnots(joinEdges(edges), kind !== 'saved') : []) {
+  for (const tour of edges.length ? tourKnots(joinEdges(edges), kind === 'saved') : []) {
     for (let from = 0; from + 1 < tour.length; from += MOST_POINTS - 1) place(tour.slice(from, from + MOST_POINTS));
   }
   return placed;

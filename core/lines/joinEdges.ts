@@ -1,7 +1,7 @@
-import {cellAt, EDGE_FIELDS, GRID, stepsAlong} from './tileGrid';
+import {cellAt, EDGE_FIELDS, forCellsAround, GRID, isCrowded, stepsAlong} from './tileGrid';
 
 /** Where edges end or meet, in cells. `links` are the knots one edge away; `reach` is that of the largest route that ends an edge here. */
-export type Knot = {x: number; y: number; reach: number; links: Knot[]; leader?: Knot};
+export type Knot = {x: number; y: number; reach: number; visits: number; links: Knot[]; leader?: Knot};
 
 /** Union-find: knots with the same leader are already joined. */
 function leaderOf(knot: Knot): Knot {
@@ -19,16 +19,17 @@ function unite(a: Knot, b: Knot): boolean {
   return first !== second;
 }
 
-/** For each cell, one more than the number of the last edge through it. Reused, as it is large and never needed between calls. */
-const lastThrough = new Int32Array(GRID * GRID);
+/** For each cell, one more than the number of an edge through it. Reused, as it is large and never needed between calls. */
+const edgeThrough = new Int32Array(GRID * GRID);
 
-/** Turns a tile's loose edges into a graph. Ends in the same cell become one knot, and separate webs get a knot where they touch. */
+/** Turns a tile's loose edges into a graph. Ends in the same cell become one knot, and separate webs are tied where they touch. */
 export function joinEdges(edges: readonly number[]): Knot[] {
   const knots = new Map<number, Knot>();
   const knotAt = (x: number, y: number, reach: number): Knot => {
     let knot = knots.get(cellAt(x, y));
-    if (!knot) knots.set(cellAt(x, y), knot = {x, y, reach, links: [], leader: undefined});
+    if (!knot) knots.set(cellAt(x, y), knot = {x, y, reach, visits: 0, links: [], leader: undefined});
     if (reach > knot.reach) knot.reach = reach;
+    knot.visits++;
     return knot;
   };
 
@@ -40,26 +41,41 @@ export function joinEdges(edges: readonly number[]): Knot[] {
     stopsOfEdges.push([start, end]);
   }
 
-  lastThrough.fill(0);
+  /** If the edge through a cell is of another web, gives that edge a knot there and adds it to these stops. */
+  const tie = (stops: Knot[], cell: number): void => {
+    const other = stopsOfEdges[edgeThrough[cell]! - 1]!;
+    if (!unite(other[0]!, stops[0]!)) return;
+    const meeting = knotAt(cell % GRID + 0.5, (cell / GRID | 0) + 0.5, 0);
+    unite(stops[0]!, meeting);
+    stops.push(meeting);
+    other.push(meeting);
+  };
+
+  edgeThrough.fill(0);
   stopsOfEdges.forEach((stops, edge) => {
-    const start = stops[0]!;
-    const dx = stops[1]!.x - start.x;
-    const dy = stops[1]!.y - start.y;
-    const steps = stepsAlong(dx, dy, 1);
-    let previous = 0;
-    for (let step = 0, x = start.x, y = start.y; step <= steps; step++, x += dx / steps, y += dy / steps) {
+    let {x, y} = stops[0]!;
+    const steps = stepsAlong(stops[1]!.x - x, stops[1]!.y - y, 1);
+    const stepX = (stops[1]!.x - x) / steps;
+    const stepY = (stops[1]!.y - y) / steps;
+    for (let step = 0, met = 0; step <= steps; step++, x += stepX, y += stepY) {
       const cell = cellAt(x, y);
-      const through = lastThrough[cell]!;
-      lastThrough[cell] = edge + 1;
-      if (!through || through === previous) continue;
-      previous = through;
-      const other = stopsOfEdges[through - 1]!;
-      if (!unite(other[0]!, start)) continue;
-      const meeting = knotAt(x, y, 0);
-      unite(start, meeting);
-      stops.push(meeting);
-      other.push(meeting);
+      const through = edgeThrough[cell]!;
+      if (!through) edgeThrough[cell] = edge + 1;
+      else if (through !== met) tie(stops, cell);
+      met = through;
     }
+  });
+
+  // The sieve leaves small gaps, wider in a crowd, where it drops an edge between two inked cells.
+  const widestGap = isCrowded(edges) ? 3 : 1;
+  knots.forEach((knot, cell) => {
+    if (knot.visits > 1) return;
+    forCellsAround(cell, widestGap, (near) => {
+      if (!edgeThrough[near]) return;
+      const hop = [knot];
+      tie(hop, near);
+      linkInOrder(hop);
+    });
   });
 
   stopsOfEdges.forEach(linkInOrder);

@@ -19,8 +19,12 @@ function tourFrom(start: Knot, mayRetrace: boolean): Knot[] {
   return tour;
 }
 
-/** Paths that together cover a graph: one for each web if they may retrace their steps, which a dashed line may not. */
-export function tourKnots(knots: readonly Knot[], mayRetrace: boolean): Knot[][] {
+/** Retracing fills the gaps between dashes, so a dashed web is drawn stroke by stroke until that would take too many lines. */
+const MOST_DASHED_LOOSE_ENDS = 30;
+
+/** Paths that together cover a graph, normally one for each web. */
+export function tourKnots(knots: readonly Knot[], isDashed: boolean): Knot[][] {
+  const mayRetrace = !isDashed || knots.filter(({links}) => links.length % 2).length > MOST_DASHED_LOOSE_ENDS;
   const tours: Knot[][] = [];
   // From a loose end, a plain path is drawn in one go.
   knots.forEach((knot) => {
