@@ -56,7 +56,7 @@ export class TestDevice {
 
   private parts(life: number): Device {
     // A dead process neither starts anything nor hears how it ended.
-    const whileAlive = (work) => async (...args) => {
+    const whileAlive = <Args extends unknown[], Result>(work: (...args: Args) => Result | Promise<Result>) => async (...args: Args) => {
       if (life !== this.life) return NEVER;
       return (async () => work(...args))().finally(() => life === this.life || NEVER);
     };
@@ -64,21 +64,21 @@ export class TestDevice {
       serverUrl: this.serverUrl,
       client: createClient(),
       openDatabase: whileAlive(this.database.open),
-      transport: whileAlive((call) => {
+      transport: whileAlive((call: Parameters<Transport>[0]) => {
         if (!this.isOnline) throw new Error('Offline');
         this.calls.push(`${call.method} ${call.url.slice(this.serverUrl.length)}`);
         return this.transport(call);
       }),
       secrets: {
         read: whileAlive(() => this.isKeychainLocked ? Promise.reject(new Error('Locked')) : this.secret),
-        write: whileAlive((secret) => void (this.secret = secret)),
+        write: whileAlive((secret: string) => void (this.secret = secret)),
         clear: whileAlive(() => void (this.secret = null)),
       },
       photoFiles: {
-        store: whileAlive((id) => void this.files.add(id)),
-        uriOf: whileAlive((id) => this.files.has(id) ? `file:///${id}` : null),
-        uploadOf: whileAlive((id) => this.files.has(id) ? TINY_JPEG : null),
-        remove: whileAlive((id) => void this.files.delete(id)),
+        store: whileAlive((id: string) => void this.files.add(id)),
+        uriOf: whileAlive((id: string) => this.files.has(id) ? `file:///${id}` : null),
+        uploadOf: whileAlive((id: string) => this.files.has(id) ? TINY_JPEG as unknown as Blob : null),
+        remove: whileAlive((id: string) => void this.files.delete(id)),
       },
       pickImages: async () => ['file:///picked'],
       shrinkImage: async (uri) => ({uri, width: 8, height: 6}),
