@@ -17,7 +17,7 @@ test('a second tab offers "Use here", and the two can hand the journal back and 
   for (const [taker, giver] of [[second, page], [page, second], [second, page]]) {
     await tap(taker, 'Use here');
     await expect(taker.getByText('By the canal')).toBeVisible();
-    await expect(giver.getByRole('heading', {name: 'Open in another tab'})).toBeVisible();
+    await expect(giver.getByRole('heading', {name: 'Already open in another tab'})).toBeVisible();
   }
 });
 

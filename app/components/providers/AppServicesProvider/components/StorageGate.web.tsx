@@ -3,6 +3,7 @@ import {FilledButton} from '@/components/blocks/FilledButton/FilledButton';
 import {claimStorage} from '../utils/claimStorage';
 import {StorageNotice} from './StorageNotice';
 
+const ELSEWHERE = 'The journal works in one tab at a time. Your entries and any recording come with it.';
 const INSECURE = 'Browsers let this app keep your recordings only over HTTPS or on localhost. Open it at such an address.';
 
 /** A browser lets one tab at a time open the database, and only on a secure page. */
@@ -22,7 +23,7 @@ export const StorageGate: FC<PropsWithChildren> = ({children}) => {
   if (state === 'asking') return null;
   if (state === 'here') return children;
   return (
-    <StorageNotice icon="tab" title="Open in another tab" message="The journal works in one tab at a time. Nothing is lost when you move it here.">
+    <StorageNotice icon="tab" title="Already open in another tab" message={ELSEWHERE}>
       <FilledButton label="Use here" isBusy={state === 'moving'} onPress={moveHere} />
     </StorageNotice>
   );
