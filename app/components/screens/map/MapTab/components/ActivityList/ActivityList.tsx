@@ -1,15 +1,12 @@
 import type {Route} from '@journal/core/lines/route';
-import type {Listing} from '@journal/core/mapView/listingOf';
 import {type FC, useMemo, useRef} from 'react';
-import {FlatList, useWindowDimensions} from 'react-native';
-import {layOutRows, type ListRow} from '../../utils/layOutRows';
+import {FlatList} from 'react-native';
+import type {ListRow} from '../../utils/layOutRows';
 import {ActivityRow} from '../ActivityRow/ActivityRow';
 
-type ActivityListProps = {listing: Listing; initialOffsetPx: number; onOpen: (route: Pick<Route, 'id' | 'type'>, offsetPx: number) => void};
+type ActivityListProps = {rows: readonly ListRow[]; initialOffsetPx: number; onOpen: (route: Pick<Route, 'id' | 'type'>, offsetPx: number) => void};
 
-export const ActivityList: FC<ActivityListProps> = ({listing, initialOffsetPx, onOpen}) => {
-  const {fontScale} = useWindowDimensions();
-  const rows = useMemo(() => layOutRows(listing, fontScale), [listing, fontScale]);
+export const ActivityList: FC<ActivityListProps> = ({rows, initialOffsetPx, onOpen}) => {
   const headings = useMemo(() => rows.filter(({content}) => 'count' in content).map(({index}) => index), [rows]);
   const list = useRef<FlatList<ListRow>>(null);
   const offsetPx = useRef(initialOffsetPx);

@@ -7,16 +7,18 @@ import {Icon} from '@/components/blocks/Icon/Icon';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {Tappable} from '@/components/blocks/Tappable/Tappable';
 import {Typography} from '@/components/blocks/Typography/Typography';
+import {classNames} from '@/utils/classNames';
+import {FLOATING} from '../../utils/floating';
 import type {SelectionActions} from '../../utils/useSelection';
 
 /** Opens what is chosen: the list, or the entry if there is only one. */
 export const ChoiceChip: FC<{listing: Listing; actions: SelectionActions}> = ({listing: {title, outings, savedRoutes}, actions}) => {
   const only = outings.length === 1 && savedRoutes.length === 0 ? outings[0] : undefined;
-  const label = only ? `${ENTRY_KINDS[only.type].label} · ${formatDay(only.startedAt)}` : title;
+  const label = only ? formatDay(only.startedAt) : title;
   return (
-    <View className="max-w-full flex-row rounded-full bg-card shadow-card">
+    <View className={classNames(FLOATING, 'max-w-full flex-row rounded-full')}>
       <Tappable
-        aria-label={label}
+        aria-label={only ? `${ENTRY_KINDS[only.type].label}, ${label}` : label}
         onPress={() => only ? actions.open(only) : actions.listChosen()}
         className="shrink flex-row items-center gap-xs pl-m"
       >

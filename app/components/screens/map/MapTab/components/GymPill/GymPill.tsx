@@ -7,6 +7,8 @@ import {Tappable} from '@/components/blocks/Tappable/Tappable';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {useElapsedSec} from '@/hooks/useElapsedSec';
 import {useLiveSession} from '@/hooks/useLiveSession';
+import {classNames} from '@/utils/classNames';
+import {FLOATING} from '../../utils/floating';
 
 export const GymPill: FC = () => {
   const navigation = useNavigation();
@@ -17,7 +19,7 @@ export const GymPill: FC = () => {
     <Tappable
       aria-label={`Gym timer, ${elapsed}`}
       onPress={() => navigation.navigate('Gym')}
-      className="flex-row items-center gap-s rounded-full bg-card pr-m pl-8 shadow-card"
+      className={classNames(FLOATING, 'flex-row items-center gap-s rounded-full pr-m pl-8')}
     >
       <Pulse><KindBadge type="gym" size={28} /></Pulse>
       <Typography variant="figure" className="text-heading">{elapsed}</Typography>

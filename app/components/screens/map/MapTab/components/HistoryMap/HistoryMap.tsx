@@ -23,10 +23,10 @@ import {StatsHeader} from '../StatsHeader/StatsHeader';
 
 type HistoryMapProps = {lastCamera: Camera | null; reveal: string | undefined; onRevealed: () => void};
 
-const USUAL_HEADER_PX = 98;
+const USUAL_HEADER_PX = 100;
 const CONTROLS_PX = 44;
-/** The chip and the + button. */
-const FOOT_PX = 72;
+/** The chip stands above the map's scale and credits. */
+const FOOT_PX = 96;
 const NEIGHBOURHOOD_ZOOM = 15;
 
 export const HistoryMap: FC<HistoryMapProps> = ({lastCamera, reveal, onRevealed}) => {
@@ -83,7 +83,7 @@ export const HistoryMap: FC<HistoryMapProps> = ({lastCamera, reveal, onRevealed}
           />
         )}
       </View>
-      <View pointerEvents="box-none" className="absolute inset-x-76 bottom-l z-1 items-center">
+      <View pointerEvents="box-none" className="absolute inset-x-76 bottom-50 z-1 items-center">
         {chosenListing && <ChoiceChip listing={chosenListing} actions={actions} />}
         {!hasPins && content.savedRoutes.length === 0 && <EmptyMapHint isFiltered={Boolean(filter.kinds)} />}
       </View>

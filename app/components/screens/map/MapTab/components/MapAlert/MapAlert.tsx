@@ -2,6 +2,8 @@ import type {FC} from 'react';
 import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
 import {Tappable} from '@/components/blocks/Tappable/Tappable';
 import {Typography} from '@/components/blocks/Typography/Typography';
+import {classNames} from '@/utils/classNames';
+import {FLOATING} from '../../utils/floating';
 
 type MapAlertProps = {icon: IconName; message: string; action: string; onPress: () => void};
 
@@ -10,7 +12,7 @@ export const MapAlert: FC<MapAlertProps> = ({icon, message, action, onPress}) =>
     aria-label={`${message} — ${action}`}
     aria-live="polite"
     onPress={onPress}
-    className="max-w-full flex-row items-center gap-s rounded-card bg-card px-m py-xs shadow-card"
+    className={classNames(FLOATING, 'max-w-full flex-row items-center gap-s rounded-card px-m py-xs')}
   >
     <Icon name={icon} size={20} tone="muted" />
     <Typography className="shrink">{message} — <Typography className="font-semibold text-link">{action}</Typography></Typography>

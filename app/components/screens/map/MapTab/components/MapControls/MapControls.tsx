@@ -5,6 +5,8 @@ import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {useAccount} from '@/hooks/useAccount';
 import {useAppServices} from '@/hooks/useAppServices';
 import {useHistory} from '@/hooks/useHistory';
+import {classNames} from '@/utils/classNames';
+import {FLOATING} from '../../utils/floating';
 import {GymPill} from '../GymPill/GymPill';
 import {LoadFailure} from '../LoadFailure/LoadFailure';
 import {MapAlert} from '../MapAlert/MapAlert';
@@ -35,7 +37,7 @@ export const MapControls: FC<MapControlsProps> = ({onFitAll, onLocated}) => {
         )}
         <GymPill />
       </View>
-      <View className="rounded-card bg-card shadow-card">
+      <View className={classNames(FLOATING, 'rounded-card')}>
         <IconButton
           icon={isNight ? 'white-balance-sunny' : 'weather-night'}
           label={isNight ? 'Switch to the standard map' : 'Switch to the night map'}

@@ -6,6 +6,8 @@ import {ScrollView, View} from 'react-native';
 import {TextButton} from '@/components/blocks/TextButton/TextButton';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {useUnits} from '@/hooks/useUnits';
+import {classNames} from '@/utils/classNames';
+import {FLOATING} from '../../utils/floating';
 import type {KindFilter} from '../../utils/useKindFilter';
 import {KindChip} from '../KindChip/KindChip';
 
@@ -13,7 +15,7 @@ export const StatsHeader: FC<{filter: KindFilter; onList?: () => void}> = ({filt
   const units = useUnits();
   const {count, distanceM} = sumTotals(totals.filter(({type}) => kinds?.has(type) ?? true));
   return (
-    <View className="max-w-full self-start rounded-card bg-card shadow-card">
+    <View className={classNames(FLOATING, 'max-w-full self-start rounded-card')}>
       <View className="min-h-touch flex-row items-center justify-between gap-l px-m">
         <Typography role="heading" aria-live="polite" className="shrink font-figure text-heading">
           {formatCount(count, 'activity', 'activities')}
