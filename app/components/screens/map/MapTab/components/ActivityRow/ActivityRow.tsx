@@ -18,7 +18,8 @@ export const ActivityRow: FC<ActivityRowProps> = ({row: {content, length}, onOpe
   const units = useUnits();
   if ('count' in content) {
     return (
-      <View className="flex-row items-center justify-between bg-page px-m" style={{height: length}}>
+      // Not quite opaque: Chromium leaves a blank band on the map behind a sticky heading that is.
+      <View className="flex-row items-center justify-between bg-page px-m opacity-99" style={{height: length}}>
         <Typography role="heading" variant="caption" className="font-semibold text-ink">{content.id}</Typography>
         <Typography variant="caption">{withThousands(content.count)}</Typography>
       </View>
