@@ -41,3 +41,9 @@ export async function seedEntries(serverUrl: string, member: {id: string}, entri
     await post(`${serverUrl}/testing/entries`, {memberId: member.id, entries: entries.slice(from, from + 100)});
   }
 }
+
+/** The first page of what the server holds for a member. */
+export async function uploadedEntries(serverUrl: string, {token}: TestMember) {
+  const response = await fetch(`${serverUrl}/api/routes?page=1`, {headers: {authorization: `Bearer ${token}`}});
+  return (await response.json() as {items: unknown[]}).items;
+}

@@ -25,11 +25,13 @@ export const locationDevice: LocationDevice = {
     const {state} = await navigator.permissions.query({name: 'geolocation'});
     return state === 'prompt' ? lastAnswer : ACCESS[state];
   },
-  // Asking for a position is the only way to prompt. The timeout starts once the member has answered.
-  askAccess: async () => lastAnswer = await locate({maximumAge: Infinity, timeout: 1}).then(
-    () => 'precise' as const,
-    (error: GeolocationPositionError) => error.code === error.PERMISSION_DENIED ? 'denied' : 'precise',
-  ),
+  async askAccess() {
+    // Asking for a position is the only way to prompt. A timeout can come before a standing refusal does, so it proves nothing.
+    const isRefused = await locate({maximumAge: Infinity, timeout: 1000})
+      .then(() => false, (error: GeolocationPositionError) => error.code === error.PERMISSION_DENIED);
+    lastAnswer = isRefused ? 'denied' : 'precise';
+    return locationDevice.readAccess();
+  },
   askBackgroundAccess: async () => undefined,
   openSettings: null,
   locate: async () => toFix(await locate({enableHighAccuracy: true, maximumAge: 10_000})),

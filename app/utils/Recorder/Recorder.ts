@@ -33,7 +33,9 @@ const checkRoom = (count: number, limit: number, nouns: string): void => {
 /** The member's one open session. Calls take turns, and each is in SQLite before it shows. */
 export class Recorder {
   readonly sessionAtom = atom<LiveSession | null>(null);
-  private readonly inTurn = oneAtATime();
+  private readonly queue = oneAtATime();
+  /** The last call in the queue, if it is a batch that has not begun: new fixes join it, so slow storage builds no backlog. */
+  private waiting: {fixes: Fix[]; stored: Promise<void>} | null = null;
   private memberId: string | null = null;
   /** The session was read from SQLite, and nothing has shown yet whether it was still recording. */
   private isInherited = false;
@@ -105,11 +107,14 @@ export class Recorder {
 
   /** Never rejects: fixes that could not be stored go in with the next batch. */
   record(fixes: Fix[]): Promise<void> {
-    return this.inTurn(async () => {
+    const batch: NonNullable<typeof this.waiting> = this.waiting ??= {fixes: [], stored: this.queue(async () => {
+      if (this.waiting === batch) this.waiting = null;
       if (!this.session || this.session.type === 'gym') return;
-      this.unstored = this.unstored.concat(fixes);
+      this.unstored = this.unstored.concat(batch.fixes);
       await this.storeFixes().catch(() => this.publish({...this.open(), signal: 'unstored'}));
-    });
+    })};
+    batch.fixes = batch.fixes.concat(fixes);
+    return batch.stored;
   }
 
   /** Resolves with the entry's id. One transaction adds the entry and removes the session. */
@@ -132,7 +137,12 @@ export class Recorder {
     });
   }
 
-  private get session(): LiveSession | null {
+  private inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+    this.waiting = null;
+    return this.queue(task);
+  }
+
+  get session(): LiveSession | null {
     return this.needs.store.get(this.sessionAtom);
   }
 

@@ -24,8 +24,9 @@ export const SessionControls: FC<{session: LiveSession; here: Position | null}> 
 
   const toggle = useAction(isRunning ? recorder.pause : recorder.resume);
   const finish = useAction(async () => {
-    const isShort = isTooShort(session, Date.now());
     await recorder.pause();
+    // Fixes may have been stored since this was drawn.
+    const isShort = isTooShort(recorder.session ?? session, Date.now());
     const title = `Discard this ${ENTRY_KINDS[session.type].noun}?`;
     if (isShort && await askToConfirm({title, message: 'It is under 60 seconds or 50 metres.', confirmLabel: 'Discard', cancelLabel: 'Keep'})) {
       await recorder.discard();
