@@ -53,6 +53,7 @@ export async function fill(label, text) {
 }
 
 export async function toggle(label, isOn) {
-  const control = await screen.findByRole('switch', {name: label});
+  // Testing Library does not know Android's switch by its role.
+  const control = (await screen.findAllByLabelText(label)).find(({props}) => props.accessibilityRole === 'switch');
   await act(async () => fireEvent(control, 'valueChange', isOn));
 }
