@@ -1,6 +1,7 @@
 import {type EntryType, isGpsType} from '@journal/core/entries/entryKinds';
 import type {EntrySummary} from '@journal/core/entries/entrySchemas';
 import {eq, getTableColumns, inArray, type SQL} from 'drizzle-orm';
+import {asOneValue} from '../db/asOneValue';
 import type {Database} from '../db/database';
 import {entries, gymSets, photos, pokerHands, shaves} from '../db/schema/entries';
 import {exercises} from '../db/schema/history';
@@ -18,7 +19,8 @@ async function readParts<Row extends {entryId: string}>(ids: string[], read: (id
 
 /** The caller holds a snapshot or the owner's lock, so that entries and their parts agree. */
 export async function readSummaries(tx: Database, which: SQL | undefined): Promise<EntrySummary[]> {
-  const rows = await tx.select(SUMMARY_COLUMNS).from(entries).where(which).orderBy(entries.ordinal);
+  const [found] = await tx.select({rows: asOneValue(SUMMARY_COLUMNS, entries.ordinal)}).from(entries).where(which);
+  const {rows} = found!;
   const idsOf = (type: EntryType): string[] => rows.filter((row) => row.type === type).map(({id}) => id);
 
   const setsOf = await readParts(idsOf('gym'), (ids) => tx
