@@ -15,7 +15,7 @@ export const PlayingCard: FC<{card: string; className?: string}> = ({card, class
       accessible
       role="img"
       aria-label={cardName(card)}
-      className={classNames('min-h-touch min-w-34 items-center justify-center rounded-control bg-well', className)}
+      className={classNames('min-h-touch min-w-34 items-center justify-center rounded-control border border-line bg-page', className)}
     >
       <Typography className={classNames('font-bold', isRed && 'text-link')}>{rankSign(card)}</Typography>
       <Icon name={SUIT_ICONS[suit] ?? 'cards'} size={15} tone={isRed ? 'link' : 'ink'} />

@@ -13,6 +13,7 @@ import {Notice} from '@/components/blocks/Notice/Notice';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {TextField} from '@/components/blocks/TextField/TextField';
+import {Typography} from '@/components/blocks/Typography/Typography';
 import {useAction} from '@/hooks/useAction';
 import {useAppServices} from '@/hooks/useAppServices';
 import {useDraft} from '@/hooks/useDraft';
@@ -41,8 +42,9 @@ export const ConvertRouteScreen: FC<ScreenProps<'ConvertRoute'>> = ({navigation,
     <Sheet title="Convert route" isScreen onClose={navigation.goBack}>
       {route ? (
         <>
+          <Typography className="text-muted">{route.name} · {formatDistance(route.distanceM, units)}</Typography>
           <RowGroup isBare>
-            <FieldRow label={`${route.name} · ${formatDistance(route.distanceM, units)}`} isStacked error={fieldErrors.type}>
+            <FieldRow label="Activity" isStacked error={fieldErrors.type}>
               <ChoiceChips label="Activity" options={ACTIVITIES} value={values.type} onChange={(type) => change({type})} />
             </FieldRow>
             <TextField

@@ -29,7 +29,7 @@ export const ExercisePicker: FC<ExercisePickerProps> = ({known, onPick, onClose}
 
   const newExercise = (
     <View className="gap-xs">
-      <FieldRow label="Muscle group" isStacked>
+      <FieldRow label="Muscle group of the new exercise" isStacked>
         <ChoiceChips label="Muscle group" options={MUSCLE_OPTIONS} value={values.muscleGroup} onChange={(muscleGroup) => change({muscleGroup})} />
       </FieldRow>
       <FilledButton label={`Add “${values.exercise.trim()}”`} onPress={submit.run} />
