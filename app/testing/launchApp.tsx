@@ -52,8 +52,15 @@ export async function fill(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+// Testing Library does not know Android's switch by its role.
+const findSwitch = async (label) => (await screen.findAllByLabelText(label)).find(({props}) => props.accessibilityRole === 'switch');
+
+export async function isSwitchedOn(label) {
+  const {props} = await findSwitch(label);
+  return props.on ?? props.value;
+}
+
 export async function toggle(label, isOn) {
-  // Testing Library does not know Android's switch by its role.
-  const control = (await screen.findAllByLabelText(label)).find(({props}) => props.accessibilityRole === 'switch');
+  const control = await findSwitch(label);
   await act(async () => fireEvent(control, 'valueChange', isOn));
 }

@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {launchApp, launchSignedIn, openTab, tap, toggle} from '@/testing/launchApp';
+import {isSwitchedOn, launchApp, launchSignedIn, openTab, tap, toggle} from '@/testing/launchApp';
 import {phone} from '@/testing/phone';
 import {sampleWalk} from '@/testing/sampleEntries';
 
@@ -18,7 +18,7 @@ test('acceptance 9: golf is off until it is turned on, and gym can be hidden', a
   await tap('Close');
 
   await openSettings();
-  expect(screen.getByRole('switch', {name: 'Golf'})).not.toBeChecked();
+  expect([await isSwitchedOn('Golf'), await isSwitchedOn('Gym')]).toEqual([false, true]);
   await toggle('Golf', true);
   await toggle('Gym', false);
 
