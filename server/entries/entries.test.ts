@@ -2,7 +2,7 @@ import {completeEntry} from '@journal/core/entries/completeEntry';
 import {newEntrySchema} from '@journal/core/entries/entrySchemas';
 import {eq} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
-import {gymSets, pokerHands, tags, tracks} from '../db/schema/entries';
+import {gymSets, photos, pokerHands, shaves, tags, tracks} from '../db/schema/entries';
 import {entryOf, gymOf, pointsOf, pokerOf, shaveOf, tagOf, walkOf} from '../testing/fixtures';
 import {serverForTests} from '../testing/serverForTests';
 import {setFault} from '../testing/testApi';
@@ -78,12 +78,12 @@ describe('saving', () => {
 
 describe('deleting', () => {
   test('takes the parts too, can be repeated, and lasts', async () => {
-    const {call} = await join();
-    for (const entry of [walkOf({tags: [tagOf()]}), gymOf()]) {
+    const {call, upload} = await join();
+    for (const entry of [walkOf({tags: [tagOf()]}), gymOf(), shaveOf(), pokerOf(), entryOf('photo', {photos: [(await upload()).body]})]) {
       const path = `/entries/${entry.id}`;
       await call('POST', '/entries', entry);
       expect([(await call('DELETE', path)).status, (await call('DELETE', path)).status]).toEqual([204, 204]);
-      for (const table of [tracks, tags, gymSets]) expect(await db.$count(table, eq(table.entryId, entry.id))).toBe(0);
+      for (const table of [tracks, tags, gymSets, shaves, pokerHands, photos]) expect(await db.$count(table, eq(table.entryId, entry.id))).toBe(0);
       expect([(await call('POST', '/entries', entry)).status, (await call('PATCH', path, {})).status]).toEqual([410, 404]);
     }
   });
