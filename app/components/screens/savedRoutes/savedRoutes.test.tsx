@@ -5,6 +5,7 @@ import {format, setHours, startOfYesterday} from 'date-fns';
 import {answerAlert} from '@/testing/answerAlert';
 import {chooseDate} from '@/testing/chooseDate';
 import {fill, launchSignedIn, openTab, SERVER_URL, tap} from '@/testing/launchApp';
+import {phone} from '@/testing/phone';
 import {sampleWalk} from '@/testing/sampleEntries';
 
 async function saveRiverLoop() {
@@ -45,6 +46,22 @@ test('a saved route becomes a 45-minute ride at 9:00 yesterday, with its path an
   await waitFor(async () => expect(await uploadedEntries(SERVER_URL, member)).toHaveLength(2));
   const [walk, ride] = await uploadedEntries(SERVER_URL, member);
   expect(ride).toMatchObject({type: 'bike', startedAt: start.toISOString(), line: walk.line, distanceM: expect.closeTo(walk.distanceM)});
+});
+
+test('a route converted offline waits, and then syncs with its path', async () => {
+  const member = await saveRiverLoop();
+  await act(async () => phone.setOnline(false));
+  await tap('Convert River loop to an activity');
+  await tap('Bike', 'radio');
+  await fill('Duration (minutes)', '45');
+  await tap('Add to journal');
+  expect(await screen.findByText('pending sync')).toBeOnTheScreen();
+  expect(await uploadedEntries(SERVER_URL, member)).toHaveLength(1);
+
+  await act(async () => phone.setOnline(true));
+  await waitFor(async () => expect(await uploadedEntries(SERVER_URL, member)).toHaveLength(2));
+  const [walk, ride] = await uploadedEntries(SERVER_URL, member);
+  expect(ride).toMatchObject({type: 'bike', durationSec: 2700, line: walk.line});
 });
 
 test('a tap outside dismisses Convert route, and a route can be renamed and deleted', async () => {
