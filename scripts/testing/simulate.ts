@@ -1,6 +1,6 @@
 // npm run simulate [runs] [first seed]
 import {startTestServer} from '@journal/server/testing/startTestServer';
-import {Simulation} from './Simulation';
+import {Simulation} from '@/testing/simulation/Simulation';
 
 const [runs = 1000, firstSeed = 1] = process.argv.slice(2).map(Number);
 if (![runs, firstSeed].every((value) => Number.isInteger(value) && value > 0)) throw new Error('Usage: npm run simulate [runs] [first seed]');
