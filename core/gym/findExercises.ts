@@ -1,8 +1,7 @@
+import {foldText} from '../input/foldText';
 import {exerciseKey, type Exercise} from './gymSchemas';
 
 export type NamedExercise = Pick<Exercise, 'name' | 'muscleGroup'>;
-
-const withoutAccents = (name: string): string => exerciseKey(name).normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 
 /** The exercises that hold the typed text, in their given order and each once, with the one that it names in full. */
 export function findExercises(known: readonly NamedExercise[], typed: string): {matches: NamedExercise[]; named?: NamedExercise} {
@@ -10,6 +9,6 @@ export function findExercises(known: readonly NamedExercise[], typed: string): {
   for (const exercise of known) {
     if (!byKey.has(exerciseKey(exercise.name))) byKey.set(exerciseKey(exercise.name), exercise);
   }
-  const wanted = withoutAccents(typed);
-  return {matches: [...byKey.values()].filter(({name}) => withoutAccents(name).includes(wanted)), named: byKey.get(exerciseKey(typed))};
+  const wanted = foldText(typed);
+  return {matches: [...byKey.values()].filter(({name}) => foldText(name).includes(wanted)), named: byKey.get(exerciseKey(typed))};
 }
