@@ -15,11 +15,13 @@ import {installValidation} from './http/validation';
 import {installWebApp} from './http/webApp';
 import {mediaRoutes} from './media/mediaRoutes';
 import {savedRouteRoutes} from './savedRoutes/savedRouteRoutes';
+import {relayRoutes} from './socialSignIn/relayRoutes';
 import {systemRoutes} from './system/systemRoutes';
 
 const API_ROUTES: Routes[] = [
   systemRoutes,
   authRoutes,
+  relayRoutes,
   accountRoutes,
   entryRoutes,
   historyRoutes,

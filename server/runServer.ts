@@ -4,6 +4,7 @@ import {buildApp} from './buildApp';
 import {openStores, type OpenStores} from './openStores';
 import {WEB_APP_DIR} from './paths';
 import type {Settings} from './settings';
+import {providersOf} from './socialSignIn/providers';
 import {StartupError} from './StartupError';
 import {startUpkeep} from './upkeep';
 
@@ -20,6 +21,7 @@ export async function runServer(settings: Settings, prepare?: (stores: OpenStore
     db: stores.db,
     files: stores.files,
     signUpsPerMinute: LIMITS.signUpsPerMinute,
+    providers: providersOf(settings),
     webAppDir: WEB_APP_DIR,
     basemapFile: settings.BASEMAP_FILE,
     trustedProxies: settings.TRUST_PROXY,

@@ -22,6 +22,11 @@ const settingsSchema = z.object({
   BASEMAP_FILE: pathSchema.refine((path) => statSync(path, {throwIfNoEntry: false})?.isFile(), 'must name a PMTiles file that exists').optional(),
   TRUST_PROXY: listSchema.pipe(z.array(proxySchema)).optional(),
   CORS_ORIGINS: listSchema.optional(),
+  APPLE_WEB_CLIENT_ID: z.string().optional(),
+  APPLE_IOS_CLIENT_ID: z.string().optional(),
+  GOOGLE_WEB_CLIENT_ID: z.string().optional(),
+  GOOGLE_IOS_CLIENT_ID: z.string().optional(),
+  SOCIAL_ISSUER: z.url({protocol: /^https?$/, error: 'must be an http or https address'}).optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('warn'),
 });
 

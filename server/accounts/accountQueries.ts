@@ -11,11 +11,11 @@ import {withMemberLocked} from './withMemberLocked';
 export async function readAccount(db: Database, memberId: string): Promise<Account> {
   const [member] = await db.select().from(members).where(eq(members.id, memberId));
   if (!member) throw signedOut();
-  const {id, email, displayName, photoUrl, city, homeLat, homeLng, homeCityId} = member;
+  const {id, displayName, photoUrl, city, homeLat, homeLng, homeCityId} = member;
   const {onboardingDone, tourDone, menuGolf, menuGym, units, mapStyle, friendsFeed, recordingReminder} = member;
   const home = homeLat === null || homeLng === null || homeCityId === null ? null : {lat: homeLat, lng: homeLng, cityId: homeCityId};
   const preferences = {onboardingDone, tourDone, menuGolf, menuGym, units, mapStyle, friendsFeed, recordingReminder};
-  return {id, email, displayName, photoUrl, home, city, ...preferences};
+  return {id, email: member.email ?? member.providerEmail, displayName, photoUrl, home, city, ...preferences};
 }
 
 export async function editAccount({db, files}: Stores, memberId: string, {home, ...fields}: AccountEdit): Promise<Account> {

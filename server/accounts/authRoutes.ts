@@ -1,10 +1,13 @@
 import {LIMITS} from '@journal/core/limits';
 import {accountSchema, signInSchema, signUpSchema} from '@journal/core/members/memberSchemas';
+import {socialProofSchema} from '@journal/core/members/socialSignIn';
 import {z} from 'zod';
 import type {Routes} from '../context';
 import {noContent} from '../http/commonSchemas';
 import {limitPerMinute} from '../http/limitPerMinute';
 import {InvalidFields} from '../http/refusals';
+import {createTokenCheck} from '../socialSignIn/idTokens';
+import {isKnownIdentity, memberIdOfIdentity, spendToken} from '../socialSignIn/socialMembers';
 import {readAccount} from './accountQueries';
 import {memberIdOfCredentials, registerMember} from './passwords';
 import {OPEN_TO_ALL, tokenOf} from './requireSession';
@@ -12,9 +15,10 @@ import {endSession, openSession} from './sessions';
 
 const signedInSchema = z.object({token: z.string(), user: accountSchema});
 
-export const authRoutes: Routes = async (app, {db, signUpsPerMinute}) => {
+export const authRoutes: Routes = async (app, {db, signUpsPerMinute, providers = []}) => {
   const signUps = limitPerMinute(app, signUpsPerMinute, 'sign-ups');
   const failedSignIns = limitPerMinute(app, LIMITS.failedSignInsPerMinute, 'failed sign-ins');
+  const identify = createTokenCheck(providers, app.log);
   const admit = async (memberId: string): Promise<z.infer<typeof signedInSchema>> =>
     ({token: await openSession(db, memberId), user: await readAccount(db, memberId)});
 
@@ -38,6 +42,19 @@ export const authRoutes: Routes = async (app, {db, signUpsPerMinute}) => {
     // Guesses sent all at once pass the first check together.
     await failedSignIns.check(request, reply);
     return admit(memberId);
+  });
+
+  app.post('/auth/social', {
+    schema: {operationId: 'signInWithProvider', ...OPEN_TO_ALL, body: socialProofSchema, response: {200: signedInSchema}},
+  }, async (request, reply) => {
+    await failedSignIns.check(request, reply);
+    const identity = await identify(request.body).catch(async (error) => {
+      if (error instanceof InvalidFields) await failedSignIns.spend(request, reply);
+      throw error;
+    });
+    if (!await isKnownIdentity(db, identity)) await signUps.spend(request, reply);
+    await spendToken(db, identity);
+    return admit(await memberIdOfIdentity(db, identity));
   });
 
   app.post('/auth/logout', {schema: {operationId: 'signOut', response: noContent}}, async (request, reply) => {

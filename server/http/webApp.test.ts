@@ -44,7 +44,7 @@ test('the page may reach no other host, and works over plain HTTP', async () => 
 });
 
 test('the basemap is named in the settings and served in ranges', async () => {
-  expect((await bare.asNobody('GET', '/config')).body).toEqual({basemapUrl: null});
+  expect((await bare.asNobody('GET', '/config')).body).toEqual({basemapUrl: null, providers: []});
   const {basemapUrl} = (await asNobody('GET', '/config')).body;
   const response = await fetch(url + basemapUrl, {headers: {'range': 'bytes=3-5002', 'accept-encoding': 'gzip'}});
   expect([response.status, response.headers.get('content-range')]).toEqual([206, 'bytes 3-5002/10000']);

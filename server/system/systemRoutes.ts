@@ -1,4 +1,5 @@
 import {basename, dirname} from 'node:path';
+import {providerOfferSchema} from '@journal/core/members/socialSignIn';
 import {sql} from 'drizzle-orm';
 import {z} from 'zod';
 import {OPEN_TO_ALL} from '../accounts/requireSession';
@@ -7,7 +8,9 @@ import {Refusal} from '../http/refusals';
 
 const BASEMAP_PATH = '/basemap.pmtiles';
 
-export const systemRoutes: Routes = async (app, {db, basemapFile}) => {
+const configSchema = z.object({basemapUrl: z.string().nullable(), providers: z.array(providerOfferSchema)});
+
+export const systemRoutes: Routes = async (app, {db, basemapFile, providers = []}) => {
   app.get('/health', {
     logLevel: 'warn',
     schema: {operationId: 'getHealth', ...OPEN_TO_ALL, response: {200: z.object({status: z.literal('ok')})}},
@@ -17,8 +20,8 @@ export const systemRoutes: Routes = async (app, {db, basemapFile}) => {
   });
 
   app.get('/config', {
-    schema: {operationId: 'getConfig', ...OPEN_TO_ALL, response: {200: z.object({basemapUrl: z.string().nullable()})}},
-  }, async () => ({basemapUrl: basemapFile ? app.prefix + BASEMAP_PATH : null}));
+    schema: {operationId: 'getConfig', ...OPEN_TO_ALL, response: {200: configSchema}},
+  }, async () => ({basemapUrl: basemapFile ? app.prefix + BASEMAP_PATH : null, providers: providers.map(({offer}) => offer)}));
 
   app.get('/openapi.json', {schema: OPEN_TO_ALL}, async () => app.swagger());
 

@@ -2,10 +2,14 @@
 import {existsSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {WEB_APP_DIR} from '../paths';
+import {providersOf} from '../socialSignIn/providers';
+import {startIssuer} from './startIssuer';
 import {startTestServer} from './startTestServer';
 
+const issuer = await startIssuer();
 const server = await startTestServer({
   port: Number(process.env.PORT ?? 0),
+  providers: providersOf(issuer.settings),
   webAppDir: existsSync(WEB_APP_DIR) ? WEB_APP_DIR : undefined,
   basemapFile: process.env.BASEMAP_FILE && resolve(process.env.BASEMAP_FILE),
 });

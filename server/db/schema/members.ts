@@ -1,11 +1,16 @@
 import type {MapStyle, Units} from '@journal/core/members/memberSchemas';
-import {bigint, boolean, doublePrecision, index, integer, pgTable, text, timestamp, uuid} from 'drizzle-orm/pg-core';
+import type {Provider} from '@journal/core/members/socialSignIn';
+import {bigint, boolean, doublePrecision, index, integer, pgTable, text, timestamp, unique, uuid} from 'drizzle-orm/pg-core';
 
 export const members = pgTable('members', {
   id: uuid().primaryKey().defaultRandom(),
   // Social accounts and the mascot have neither.
   email: text().unique(),
   passwordHash: text(),
+  provider: text().$type<Provider>(),
+  providerSubject: text(),
+  /** Shown to its member, and never used to find an account. */
+  providerEmail: text(),
   displayName: text().notNull().default('Member'),
   photoUrl: text(),
   homeLat: doublePrecision(),
@@ -24,7 +29,7 @@ export const members = pgTable('members', {
   revision: bigint({mode: 'number'}).notNull().default(0),
   nextOrdinal: integer().notNull().default(0),
   createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
-});
+}, (table) => [unique().on(table.provider, table.providerSubject)]);
 
 export const owned = {ownerId: uuid().notNull().references(() => members.id, {onDelete: 'cascade'})};
 
@@ -33,3 +38,9 @@ export const sessions = pgTable('sessions', {
   ...owned,
   createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
 }, (table) => [index().on(table.ownerId)]);
+
+/** Of the ID tokens that have signed someone in. They have no owner, so deleting an account does not revive its token. */
+export const spentNonces = pgTable('spent_nonces', {
+  nonce: text().primaryKey(),
+  expiresAt: timestamp({withTimezone: true}).notNull(),
+}, (table) => [index().on(table.expiresAt)]);
