@@ -1,9 +1,9 @@
-import Sqlite from 'better-sqlite3';
+import loadSqlite, {type Database, type SqlValue} from 'sql.js';
 import type {SqliteConnection} from '../db/runStatement';
 
-/** A device's database file, on a real SQLite. What was committed outlives a kill; nothing else does. */
+/** A device's database file, on a real SQLite, built as WebAssembly. What was committed outlives a kill; nothing else does. */
 export class SqliteFile {
-  private readonly sqlite = new Sqlite(':memory:');
+  private sqlite?: Database;
   private life = 0;
   /** Called before each statement: throw to fail it, or call `kill`. */
   beforeStatement: (sql: string) => void = () => undefined;
@@ -12,17 +12,18 @@ export class SqliteFile {
   open = async (): Promise<SqliteConnection> => {
     this.kill();
     const life = this.life;
+    const {Database} = await loadSqlite();
+    const sqlite = this.sqlite ??= new Database();
     const whileAlive = async <Result>(sql: string, work: () => Result): Promise<Result> => {
       if (life === this.life) this.beforeStatement(sql);
       return life === this.life ? work() : new Promise(() => undefined);
     };
     return {
-      execAsync: (sql) => whileAlive(sql, () => void this.sqlite.exec(sql)),
+      execAsync: (sql) => whileAlive(sql, () => void sqlite.run(sql)),
       prepareAsync: async (sql) => ({
         executeForRawResultAsync: (params) => whileAlive(sql, () => {
-          const statement = this.sqlite.prepare(sql);
-          const rows = statement.reader ? statement.raw().all(params) : void statement.run(params);
-          return {getAllAsync: async () => rows ?? []};
+          const [result] = sqlite.exec(sql, params as SqlValue[]);
+          return {getAllAsync: async () => result?.values ?? []};
         }),
         finalizeAsync: async () => undefined,
       }),
@@ -32,10 +33,11 @@ export class SqliteFile {
   /** Code that waits on the old connection never continues, as in a process that has died. */
   kill(): void {
     this.life++;
-    if (this.sqlite.inTransaction) this.sqlite.exec('rollback');
+    // A savepoint opens a transaction if none is open, so there is always one to roll back.
+    this.sqlite?.run('savepoint dying; rollback');
   }
 
   count(table: string): number {
-    return this.sqlite.prepare(`select count(*) from ${table}`).pluck().get() as number;
+    return this.sqlite!.exec(`select count(*) from ${table}`)[0]!.values[0]![0] as number;
   }
 }
