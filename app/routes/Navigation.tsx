@@ -1,11 +1,19 @@
-import {DarkTheme, DefaultTheme, NavigationContainer, type Theme} from '@react-navigation/native';
+import {DarkTheme, DefaultTheme, type DocumentTitleOptions, NavigationContainer, type Theme} from '@react-navigation/native';
 import {StatusBar} from 'expo-status-bar';
+import {useAtomValue} from 'jotai';
 import {type FC, useMemo} from 'react';
+import {View} from 'react-native';
 import {QuestionSheet} from '@/components/blocks/QuestionSheet/QuestionSheet';
+import {Spinner} from '@/components/blocks/Spinner/Spinner';
+import {useAppServices} from '@/hooks/useAppServices';
 import {usePalette} from '@/hooks/usePalette';
+import {useRecorderUpkeep} from '@/hooks/useRecorderUpkeep';
 import {type Palette, PALETTES} from '@/utils/palette';
+import {GuestStack} from './GuestStack';
 import {LINKS} from './links';
+import {OnboardingStack} from './OnboardingStack';
 import {ScreenStack} from './ScreenStack';
+import {useOpeningState} from './useOpeningState';
 
 function themeOf(palette: Palette): Theme {
   const {link, page, card, ink, line, accent} = palette;
@@ -15,14 +23,24 @@ function themeOf(palette: Palette): Theme {
   };
 }
 
+const STACKS = {guest: GuestStack, onboarding: OnboardingStack, member: ScreenStack};
+
+const PAGE_TITLE: DocumentTitleOptions = {formatter: (options, route) => `${options?.title ?? route?.name} · Activity Tracking Social`};
+
 export const Navigation: FC = () => {
   const palette = usePalette();
   const theme = useMemo(() => themeOf(palette), [palette]);
+  const area = useAtomValue(useAppServices().doorway.areaAtom);
+  const openingState = useOpeningState(area);
+  useRecorderUpkeep();
 
+  if (area === 'checking') return <View className="flex-1 bg-page"><Spinner label="Loading your journal" /></View>;
+  const AreaStack = STACKS[area];
+  // Each area has its own links and history, so the browser's Back never leads to a screen that is not there.
   return (
-    <NavigationContainer theme={theme} linking={LINKS}>
+    <NavigationContainer key={area} theme={theme} linking={LINKS[area]} initialState={openingState} documentTitle={PAGE_TITLE}>
       <StatusBar style="auto" />
-      <ScreenStack />
+      <AreaStack />
       <QuestionSheet />
     </NavigationContainer>
   );

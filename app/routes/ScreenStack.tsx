@@ -1,8 +1,4 @@
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {FC} from 'react';
-import {SignInScreen} from '@/components/screens/account/SignInScreen/SignInScreen';
-import {SignUpScreen} from '@/components/screens/account/SignUpScreen/SignUpScreen';
-import {WelcomeScreen} from '@/components/screens/account/WelcomeScreen/WelcomeScreen';
 import {EntryScreen} from '@/components/screens/entry/EntryScreen/EntryScreen';
 import {SummaryScreen} from '@/components/screens/recording/SummaryScreen/SummaryScreen';
 import {TrackingScreen} from '@/components/screens/recording/TrackingScreen/TrackingScreen';
@@ -13,43 +9,27 @@ import {PokerFormScreen} from '@/components/screens/forms/PokerFormScreen/PokerF
 import {ProgressScreen} from '@/components/screens/gym/ProgressScreen/ProgressScreen';
 import {SavedRoutesScreen} from '@/components/screens/savedRoutes/SavedRoutesScreen/SavedRoutesScreen';
 import {ShaveFormScreen} from '@/components/screens/forms/ShaveFormScreen/ShaveFormScreen';
+import {NotFoundScreen} from '@/components/screens/links/NotFoundScreen/NotFoundScreen';
 import {PreferencesScreen} from '@/components/screens/settings/PreferencesScreen/PreferencesScreen';
-import {useRecorderUpkeep} from '@/hooks/useRecorderUpkeep';
-import {useSignInState} from '@/hooks/useSignInState';
-import type {StackParams} from '@/types/navigation';
+import {Stack, STACK_OPTIONS} from './stack';
 import {Tabs} from './Tabs';
-
-const Stack = createNativeStackNavigator<StackParams>();
 
 const OVERLAY = {presentation: 'transparentModal', animation: 'fade', headerShown: false} as const;
 
-export const ScreenStack: FC = () => {
-  const signInState = useSignInState();
-  useRecorderUpkeep();
-  return (
-    <Stack.Navigator screenOptions={{headerBackButtonDisplayMode: 'minimal'}}>
-      {signInState === 'signedIn' ? (
-        <>
-          <Stack.Screen name="Tabs" component={Tabs} options={{headerShown: false}} />
-          <Stack.Screen name="Entry" component={EntryScreen} />
-          <Stack.Screen name="Gym" component={GymScreen} />
-          <Stack.Screen name="PhotoForm" component={PhotoFormScreen} options={{title: 'Photo'}} />
-          <Stack.Screen name="ShaveForm" component={ShaveFormScreen} options={{title: 'Shave'}} />
-          <Stack.Screen name="PokerForm" component={PokerFormScreen} options={{title: 'Poker hand'}} />
-          <Stack.Screen name="Progress" component={ProgressScreen} options={{title: 'Gym progress'}} />
-          <Stack.Screen name="SavedRoutes" component={SavedRoutesScreen} options={{title: 'Saved routes'}} />
-          <Stack.Screen name="ConvertRoute" component={ConvertRouteScreen} options={{...OVERLAY, title: 'Convert route'}} />
-          <Stack.Screen name="Settings" component={PreferencesScreen} />
-          <Stack.Screen name="Tracking" component={TrackingScreen} />
-          <Stack.Screen name="Summary" component={SummaryScreen} />
-        </>
-      ) : (
-        <>
-          {signInState === 'signedOut' && <Stack.Screen name="Welcome" component={WelcomeScreen} options={{headerShown: false}} />}
-          <Stack.Screen name="SignIn" component={SignInScreen} options={{title: 'Sign in'}} />
-          <Stack.Screen name="SignUp" component={SignUpScreen} options={{title: 'Create an account'}} />
-        </>
-      )}
-    </Stack.Navigator>
-  );
-};
+export const ScreenStack: FC = () => (
+  <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Screen name="Tabs" component={Tabs} options={{headerShown: false}} />
+    <Stack.Screen name="Entry" component={EntryScreen} />
+    <Stack.Screen name="Gym" component={GymScreen} />
+    <Stack.Screen name="PhotoForm" component={PhotoFormScreen} options={{title: 'Photo'}} />
+    <Stack.Screen name="ShaveForm" component={ShaveFormScreen} options={{title: 'Shave'}} />
+    <Stack.Screen name="PokerForm" component={PokerFormScreen} options={{title: 'Poker hand'}} />
+    <Stack.Screen name="Progress" component={ProgressScreen} options={{title: 'Gym progress'}} />
+    <Stack.Screen name="SavedRoutes" component={SavedRoutesScreen} options={{title: 'Saved routes'}} />
+    <Stack.Screen name="ConvertRoute" component={ConvertRouteScreen} options={{...OVERLAY, title: 'Convert route'}} />
+    <Stack.Screen name="Settings" component={PreferencesScreen} />
+    <Stack.Screen name="Tracking" component={TrackingScreen} />
+    <Stack.Screen name="Summary" component={SummaryScreen} />
+    <Stack.Screen name="NotFound" component={NotFoundScreen} options={{title: 'Not found'}} />
+  </Stack.Navigator>
+);

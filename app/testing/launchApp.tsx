@@ -25,14 +25,19 @@ export async function launchApp(services = createAppServices()) {
   return services;
 }
 
-/** Starts the app signed in, as a new member unless one is given, with the history loaded. */
-export async function launchSignedIn(member?) {
-  member ??= await signUp(SERVER_URL);
+/** Starts the app signed in, with the history loaded. */
+export async function launchAs(member) {
   const services = createAppServices();
   await services.ready;
   await services.membership.signIn({email: member.email, password: member.password});
   await services.sync();
-  await launchApp(services);
+  return launchApp(services);
+}
+
+/** Starts the app at its tabs, as a new member unless one is given. */
+export async function launchSignedIn(member?) {
+  member ??= await signUp(SERVER_URL);
+  const services = await launchAs(member);
   await screen.findByLabelText('Journal');
   return {member, services};
 }

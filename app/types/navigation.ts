@@ -12,6 +12,9 @@ export type StackParams = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
+  NameStep: undefined;
+  PhotoStep: undefined;
+  NotFound: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Entry: {id: string};
   Settings: undefined;

@@ -14,17 +14,29 @@ export type Fault = {
 
 export type TestMember = {id: string; email: string; password: string; token: string};
 
-async function post(url: string, body: unknown) {
-  const response = await fetch(url, {method: 'POST', headers: {'content-type': 'application/json'}, body: JSON.stringify(body)});
+async function post(url: string, body: unknown, {method = 'POST', token = ''} = {}) {
+  const headers = {'content-type': 'application/json', ...token && {authorization: `Bearer ${token}`}};
+  const response = await fetch(url, {method, headers, body: JSON.stringify(body)});
   if (!response.ok) throw new Error(`${url} answered ${response.status}: ${await response.text()}`);
   return response.json();
 }
 
-export async function signUp(serverUrl: string, email = `member-${Math.random().toString(36).slice(2)}@example.com`): Promise<TestMember> {
+/** A member who has only just registered, so onboarding and the tour are still to come. */
+export async function signUpNewcomer(serverUrl: string, email = `member-${Math.random().toString(36).slice(2)}@example.com`): Promise<TestMember> {
   const password = 'correct horse';
   const {token, user} = await post(`${serverUrl}/api/auth/register`, {email, password});
   return {id: user.id, email, password, token};
 }
+
+/** A member who is past onboarding and the tour. */
+export async function signUp(serverUrl: string, email?: string): Promise<TestMember> {
+  const member = await signUpNewcomer(serverUrl, email);
+  await editAccountOf(serverUrl, member, {onboardingDone: true, tourDone: true});
+  return member;
+}
+
+export const editAccountOf = (serverUrl: string, {token}: TestMember, edit: object) =>
+  post(`${serverUrl}/api/me`, edit, {method: 'PATCH', token});
 
 export const setFault = (serverUrl: string, fault: Fault) => post(`${serverUrl}/testing/faults`, fault);
 

@@ -1,0 +1,1 @@
+export const LAUNCH_PATH: string | null = location.pathname + location.search;
