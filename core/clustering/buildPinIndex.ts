@@ -1,10 +1,11 @@
 import {latToY, lngToX, type Viewport} from '../geo/mercator';
 import {CELL, gatherSpots} from './gatherSpots';
 import {layOutTree, type PinTree} from './layOutTree';
-import {type LineUp, lineUpStarts, pinOfRun} from './lineUpStarts';
+import {type LineUp, lineUpStarts} from './lineUpStarts';
 import {mergeRadius, mergeSpots} from './mergeSpots';
+import {pinReader} from './pinReader';
 import {PIN_PX, type Pin, type PinIndex, type Start} from './pinTypes';
-import {pinNodeAbove, runEndAt, searchTree} from './searchTree';
+import {pinNodeAbove, searchTree} from './searchTree';
 import {sortWestToEast} from './sortWestToEast';
 
 function nodesInView(tree: PinTree, {lat, lng, width, height}: Viewport, radius: number): number[] {
@@ -25,13 +26,13 @@ function nodesInView(tree: PinTree, {lat, lng, width, height}: Viewport, radius:
 function toPinIndex(tree: PinTree, lineUp: LineUp): PinIndex {
   const {runStarts} = tree;
   const {starts} = lineUp;
-
-  const pinAt = (node: number, radius: number): Pin => pinOfRun(lineUp, runStarts[node]!, runEndAt(tree, node, radius));
+  const pinAt = pinReader(tree, lineUp);
+  const runOf = (node: number, count: number): Start[] => starts.slice(runStarts[node], runStarts[node]! + count);
 
   function nodeOf({id, lat, lng}: Omit<Start, 'type'>): number | undefined {
     const [x, y] = [lngToX(lng), latToY(lat)];
     return searchTree(tree, 0, {left: x - CELL, top: y - CELL, right: x + CELL, bottom: y + CELL})
-      .find((node) => starts.slice(runStarts[node], runEndAt(tree, node, 0)).some((start) => start.id === id));
+      .find((node) => runOf(node, pinAt(node, 0).count).some((start) => start.id === id));
   }
 
   return {
@@ -44,7 +45,7 @@ function toPinIndex(tree: PinTree, lineUp: LineUp): PinIndex {
     },
     membersOf(pin) {
       const node = nodeOf(pin);
-      return node === undefined ? [] : starts.slice(runStarts[node], runStarts[node]! + pin.count);
+      return node === undefined ? [] : runOf(node, pin.count);
     },
     pinHolding(start, zoom) {
       const radius = mergeRadius(zoom);

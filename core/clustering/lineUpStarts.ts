@@ -1,4 +1,4 @@
-import {ENTRY_TYPES, type EntryType} from '../entries/entryKinds';
+import {type EntryType, GPS_TYPES} from '../entries/entryKinds';
 import {NONE, type Spots} from './gatherSpots';
 import type {Layout} from './layOutTree';
 import type {Pin, Start} from './pinTypes';
@@ -6,18 +6,22 @@ import type {Pin, Start} from './pinTypes';
 /** The starts in an order where every pin, at every zoom, is one unbroken run that begins with its lead. */
 export type LineUp = {
   starts: Start[];
-  /** A row for each place and a column for each of ENTRY_TYPES: how many starts of that type come before that place. */
+  /** Copied by place, or a query would fetch them from all over the heap. */
+  ids: string[];
+  /** Each place's latitude, then its longitude. */
+  degrees: Float64Array;
+  /** The GPS types, then any other that is among the starts. */
+  types: EntryType[];
+  /** A row for each place and a column for each of `types`: how many starts of that type come before that place. */
   tallies: Int32Array;
 };
 
-const COLUMNS = ENTRY_TYPES.length;
-
-function tally(columnAt: Uint8Array): Int32Array {
-  const tallies = new Int32Array((columnAt.length + 1) * COLUMNS);
-  const seen = new Int32Array(COLUMNS);
+function tally(columnAt: Uint8Array, columns: number): Int32Array {
+  const tallies = new Int32Array((columnAt.length + 1) * columns);
+  const seen = new Int32Array(columns);
   for (let place = 0, count = columnAt.length; place < count;) {
     seen[columnAt[place]!]!++;
-    tallies.set(seen, ++place * COLUMNS);
+    tallies.set(seen, ++place * columns);
   }
   return tallies;
 }
@@ -28,34 +32,19 @@ export function lineUpStarts(input: readonly Start[], {followers}: Spots, {tree:
     for (let start = leads[node]!, place = runStarts[node]!; start >= 0; start = followers[start]!) places[start] = place++;
   }
   const starts = new Array<Start>(startCount);
+  const ids = new Array<string>(startCount);
+  const degrees = new Float64Array(2 * startCount);
+  const types: EntryType[] = [...GPS_TYPES];
   const columnAt = new Uint8Array(startCount);
   for (let start = 0, count = input.length; start < count; start++) {
     const place = places[start]!;
     if (place < 0) continue;
-    starts[place] = input[start]!;
-    columnAt[place] = ENTRY_TYPES.indexOf(input[start]!.type);
+    const {id, lat, lng, type} = starts[place] = input[start]!;
+    ids[place] = id;
+    degrees[2 * place] = lat;
+    degrees[2 * place + 1] = lng;
+    const column = types.indexOf(type);
+    columnAt[place] = column < 0 ? types.push(type) - 1 : column;
   }
-  return {starts, tallies: tally(columnAt)};
-}
-
-/** Spelled out, as an object of fixed shape is made several times faster than one filled in a loop. */
-const countTypes = (tallies: Int32Array, from: number, to: number): Record<EntryType, number> => ({
-  walk: tallies[to++]! - tallies[from++]!,
-  run: tallies[to++]! - tallies[from++]!,
-  bike: tallies[to++]! - tallies[from++]!,
-  kayak: tallies[to++]! - tallies[from++]!,
-  wheelchair: tallies[to++]! - tallies[from++]!,
-  golf: tallies[to++]! - tallies[from++]!,
-  gym: tallies[to++]! - tallies[from++]!,
-  photo: tallies[to++]! - tallies[from++]!,
-  shave: tallies[to++]! - tallies[from++]!,
-  poker: tallies[to]! - tallies[from]!,
-});
-
-const ONE_OF = Object.fromEntries(ENTRY_TYPES.map((type) => [type, Object.freeze({[type]: 1})]));
-
-export function pinOfRun({starts, tallies}: LineUp, first: number, end: number): Pin {
-  const {id, lat, lng, type} = starts[first]!;
-  const count = end - first;
-  return {id, lat, lng, count, typeCounts: count === 1 ? ONE_OF[type]! : countTypes(tallies, first * COLUMNS, end * COLUMNS)};
+  return {starts, ids, degrees, types, tallies: tally(columnAt, types.length)};
 }

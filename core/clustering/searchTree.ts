@@ -21,14 +21,6 @@ export function searchTree({xs, ys, gaps, tailEnds, tailBoxes}: PinTree, radius:
   return found;
 }
 
-/** Where a node's run ends once the children that are pins of their own at `radius` have left it. */
-export function runEndAt({gaps, branchEnds, runStarts, runEnds}: PinTree, node: number, radius: number): number {
-  const branchEnd = branchEnds[node]!;
-  let end = runEnds[node]!;
-  for (let child = node + 1; child < branchEnd && gaps[child]! >= radius; child = branchEnds[child]!) end = runStarts[child]!;
-  return end;
-}
-
 /** The lowest of `target` and its ancestors that is a pin at `radius`. */
 export function pinNodeAbove({gaps, branchEnds}: PinTree, target: number, radius: number): number {
   let holder = 0;
