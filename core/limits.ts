@@ -6,6 +6,8 @@ export const LIMITS = {
   noteLength: 2_000,
   tagLabelLength: 40,
   nameLength: 40,
+  placeNameLength: 100,
+  favourites: 1_000,
   photoBytes: 20 * 1024 * 1024,
   photoPixels: 100_000_000,
   failedSignInsPerMinute: 10,

@@ -1,15 +1,18 @@
 // Fills app/public/map with MapLibre's worker and the bundled world, cut into tiles so that a map fetches only what it shows.
 import {GeoJSONVT} from '@maplibre/geojson-vt';
 import {fromGeojsonVt} from '@maplibre/vt-pbf';
-import {createHash} from 'node:crypto';
-import {cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {cpSync, existsSync, mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {MAP_FILES} from '@/components/blocks/MapSurface/components/WebMap/mapFiles';
+import {fingerprintOf} from './fingerprintOf';
 import {outlines, towns} from './mapFiles/worldFeatures';
 
 const EXTENT = 8192;
-const SOURCES = ['./buildMapFiles.ts', './mapFiles/worldFeatures.ts', './mapFiles/unwrapPolygon.ts', '../package-lock.json'];
+const SOURCES = [
+  './buildMapFiles.ts', './mapFiles/worldFeatures.ts', './mapFiles/unwrapPolygon.ts', './cities/readTowns.ts',
+  '../app/components/blocks/MapSurface/components/WebMap/mapFiles.ts', '../package-lock.json',
+];
 
 const folder = fileURLToPath(new URL(`../app/public/${MAP_FILES.folder}`, import.meta.url));
 
@@ -32,9 +35,7 @@ function writeWorld(): void {
   }
 }
 
-const hash = createHash('sha256').update(JSON.stringify(MAP_FILES));
-SOURCES.forEach((source) => hash.update(readFileSync(new URL(source, import.meta.url))));
-const stamp = join(folder, `.built-${hash.digest('hex').slice(0, 16)}`);
+const stamp = join(folder, `.built-${fingerprintOf(SOURCES)}`);
 
 if (!existsSync(stamp)) {
   rmSync(folder, {recursive: true, force: true});

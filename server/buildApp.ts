@@ -7,6 +7,7 @@ import {requireSession} from './accounts/requireSession';
 import {achievementRoutes} from './achievements/achievementRoutes';
 import type {Routes, ServerContext} from './context';
 import {entryRoutes} from './entries/entryRoutes';
+import {favouriteRoutes} from './favourites/favouriteRoutes';
 import {historyRoutes} from './history/historyRoutes';
 import {installBrowserRules} from './http/browserRules';
 import {installOpenApi} from './http/openApi';
@@ -14,6 +15,7 @@ import {replyWithError} from './http/replyWithError';
 import {installValidation} from './http/validation';
 import {installWebApp} from './http/webApp';
 import {mediaRoutes} from './media/mediaRoutes';
+import {placeRoutes} from './places/placeRoutes';
 import {savedRouteRoutes} from './savedRoutes/savedRouteRoutes';
 import {relayRoutes} from './socialSignIn/relayRoutes';
 import {systemRoutes} from './system/systemRoutes';
@@ -28,6 +30,8 @@ const API_ROUTES: Routes[] = [
   savedRouteRoutes,
   mediaRoutes,
   achievementRoutes,
+  placeRoutes,
+  favouriteRoutes,
 ];
 
 export async function buildApp(context: ServerContext): Promise<FastifyInstance> {

@@ -6,20 +6,31 @@ import type {Database} from '../db/database';
 import {members} from '../db/schema/members';
 import {signedOut} from '../http/refusals';
 import {dropUnusedMedia, requireOwnMedia} from '../media/mediaQueries';
+import {bundledCities, requireCity} from '../places/bundledCities';
 import {withMemberLocked} from './withMemberLocked';
 
 export async function readAccount(db: Database, memberId: string): Promise<Account> {
   const [member] = await db.select().from(members).where(eq(members.id, memberId));
   if (!member) throw signedOut();
-  const {id, displayName, photoUrl, city, homeLat, homeLng, homeCityId} = member;
+  const {id, displayName, photoUrl, homeLat, homeLng, homeCityId} = member;
   const {onboardingDone, tourDone, menuGolf, menuGym, units, mapStyle, friendsFeed, recordingReminder} = member;
   const home = homeLat === null || homeLng === null || homeCityId === null ? null : {lat: homeLat, lng: homeLng, cityId: homeCityId};
+  // Version 0.1.0 stored a city's id without its name.
+  const city = home && (member.city ?? bundledCities().byId(home.cityId)?.name ?? null);
   const preferences = {onboardingDone, tourDone, menuGolf, menuGym, units, mapStyle, friendsFeed, recordingReminder};
   return {id, email: member.email ?? member.providerEmail, displayName, photoUrl, home, city, ...preferences};
 }
 
+/** The id that the member already has is taken back even if the list lacks it, as version 0.1.0 stored any. */
+async function homeColumns(db: Database, memberId: string, home: Account['home']): Promise<Partial<typeof members.$inferInsert>> {
+  if (!home) return {homeLat: null, homeLng: null, homeCityId: null, city: null};
+  const before = await readAccount(db, memberId);
+  const city = home.cityId === before.home?.cityId ? before.city : requireCity(home.cityId, 'home.cityId').name;
+  return {homeLat: home.lat, homeLng: home.lng, homeCityId: home.cityId, city};
+}
+
 export async function editAccount({db, files}: Stores, memberId: string, {home, ...fields}: AccountEdit): Promise<Account> {
-  const homeFields = home === undefined ? {} : {homeLat: home?.lat ?? null, homeLng: home?.lng ?? null, homeCityId: home?.cityId ?? null};
+  const homeFields = home === undefined ? {} : await homeColumns(db, memberId, home);
   const unusedFiles = await withMemberLocked(db, memberId, async (tx, before) => {
     if (fields.photoUrl) await requireOwnMedia(tx, memberId, [{field: 'photoUrl', url: fields.photoUrl}]);
     // The id keeps an empty edit a valid statement.

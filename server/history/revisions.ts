@@ -2,12 +2,13 @@ import {and, eq} from 'drizzle-orm';
 import type {LockedMember} from '../accounts/withMemberLocked';
 import type {Database} from '../db/database';
 import type {entries} from '../db/schema/entries';
+import type {favourites} from '../db/schema/favourites';
 import {type savedRoutes, tombstones} from '../db/schema/history';
 import {members} from '../db/schema/members';
 import {idTaken, notFound, Refusal} from '../http/refusals';
 
 /** Where a device-made id lives, and what to call it in a message. */
-export type RecordKind = {table: typeof entries | typeof savedRoutes; noun: string};
+export type RecordKind = {table: typeof entries | typeof savedRoutes | typeof favourites; noun: string};
 
 /** Revisions follow the clock, so those made after restoring a backup are still news to every device. */
 export async function nextRevision(tx: Database, member: LockedMember, addedEntries: number = 0): Promise<number> {

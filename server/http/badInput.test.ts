@@ -42,7 +42,8 @@ test('no mangled field earns a 500', async () => {
   const requests = [
     ...[() => walkOf({points: pointsOf(3), tags: [tagOf()]}), gymOf, shaveOf, pokerOf].map((make) => ['POST', '/entries', make]),
     ['POST', '/saved-routes', () => routeOf(3)],
-    ['PATCH', '/me', () => ({displayName: 'Ann', units: 'km', photoUrl: null, home: {lat: 0, lng: 0, cityId: 1}})],
+    ['PATCH', '/me', () => ({displayName: 'Ann', units: 'km', photoUrl: null, home: {lat: 0, lng: 0, cityId: 2063523}})],
+    ['POST', '/favourites', () => ({id: randomUUID(), name: 'Jetty', lat: 0, lng: 0, cityId: 2063523})],
   ];
   const slotsOf = (value) => Object.entries(value).flatMap(([key, child]) => [[value, key], ...child instanceof Object ? slotsOf(child) : []]);
   await fc.assert(fc.asyncProperty(fc.constantFrom(...requests), fc.nat(), odd, async ([method, path, make], pick, value) => {

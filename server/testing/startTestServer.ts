@@ -2,6 +2,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {PGlite} from '@electric-sql/pglite';
+import '../../scripts/buildCityList';
 import {buildApp} from '../buildApp';
 import type {ServerContext} from '../context';
 import {migrateEmbedded} from '../db/openEmbedded';

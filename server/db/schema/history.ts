@@ -24,7 +24,7 @@ export const exercises = pgTable('exercises', {
   lastUsedAt: instant().notNull(),
 }, (table) => [unique().on(table.ownerId, table.key)]);
 
-/** The ids of deleted entries and saved routes: other devices learn of them, and a late upload cannot revive them. */
+/** The ids of deleted entries, saved routes and favourites: other devices learn of them, and a late upload cannot revive them. */
 export const tombstones = pgTable('tombstones', {
   id: uuid().notNull(),
   ...inHistory,

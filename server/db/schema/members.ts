@@ -29,7 +29,7 @@ export const members = pgTable('members', {
   revision: bigint({mode: 'number'}).notNull().default(0),
   nextOrdinal: integer().notNull().default(0),
   createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
-}, (table) => [unique().on(table.provider, table.providerSubject)]);
+}, (table) => [unique().on(table.provider, table.providerSubject), index().on(table.homeCityId, table.createdAt)]);
 
 export const owned = {ownerId: uuid().notNull().references(() => members.id, {onDelete: 'cascade'})};
 

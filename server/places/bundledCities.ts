@@ -1,0 +1,16 @@
+import {readFileSync} from 'node:fs';
+import type {City} from '@journal/core/places/placeSchemas';
+import {InvalidFields} from '../http/refusals';
+import {CITY_LIST_FILE} from '../paths';
+import {CityList} from './CityList';
+
+let list: CityList | undefined;
+
+/** Read at its first use, so that the server starts without it. */
+export const bundledCities = (): CityList => list ??= new CityList(JSON.parse(readFileSync(CITY_LIST_FILE, 'utf8')));
+
+export function requireCity(id: number, field: string): City {
+  const city = bundledCities().byId(id);
+  if (!city) throw new InvalidFields({[field]: 'No city has this id. Take one from a place search'});
+  return city;
+}
