@@ -8,6 +8,7 @@ import {achievementRoutes} from './achievements/achievementRoutes';
 import type {Routes, ServerContext} from './context';
 import {entryRoutes} from './entries/entryRoutes';
 import {favouriteRoutes} from './favourites/favouriteRoutes';
+import {feedRoutes} from './feed/feedRoutes';
 import {historyRoutes} from './history/historyRoutes';
 import {installBrowserRules} from './http/browserRules';
 import {installOpenApi} from './http/openApi';
@@ -16,6 +17,8 @@ import {installValidation} from './http/validation';
 import {installWebApp} from './http/webApp';
 import {mediaRoutes} from './media/mediaRoutes';
 import {placeRoutes} from './places/placeRoutes';
+import {peopleRoutes} from './people/peopleRoutes';
+import {reactionRoutes} from './reactions/reactionRoutes';
 import {savedRouteRoutes} from './savedRoutes/savedRouteRoutes';
 import {relayRoutes} from './socialSignIn/relayRoutes';
 import {systemRoutes} from './system/systemRoutes';
@@ -32,6 +35,9 @@ const API_ROUTES: Routes[] = [
   achievementRoutes,
   placeRoutes,
   favouriteRoutes,
+  peopleRoutes,
+  feedRoutes,
+  reactionRoutes,
 ];
 
 export async function buildApp(context: ServerContext): Promise<FastifyInstance> {

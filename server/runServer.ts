@@ -3,6 +3,7 @@ import {LIMITS} from '@journal/core/limits';
 import {buildApp} from './buildApp';
 import {openStores, type OpenStores} from './openStores';
 import {WEB_APP_DIR} from './paths';
+import {preparePeople} from './people/preparePeople';
 import type {Settings} from './settings';
 import {providersOf} from './socialSignIn/providers';
 import {StartupError} from './StartupError';
@@ -16,6 +17,7 @@ type RunningServer = {url: string; port: number};
 export async function runServer(settings: Settings, prepare?: (stores: OpenStores) => Promise<void>): Promise<RunningServer> {
   const {HOST, PORT} = settings;
   const stores = await openStores(settings);
+  await preparePeople(stores);
   await prepare?.(stores);
   const app = await buildApp({
     db: stores.db,

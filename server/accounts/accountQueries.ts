@@ -6,6 +6,7 @@ import type {Database} from '../db/database';
 import {members} from '../db/schema/members';
 import {signedOut} from '../http/refusals';
 import {dropUnusedMedia, requireOwnMedia} from '../media/mediaQueries';
+import {nameColumns} from '../people/nameColumns';
 import {bundledCities, requireCity} from '../places/bundledCities';
 import {withMemberLocked} from './withMemberLocked';
 
@@ -34,7 +35,7 @@ export async function editAccount({db, files}: Stores, memberId: string, {home, 
   const unusedFiles = await withMemberLocked(db, memberId, async (tx, before) => {
     if (fields.photoUrl) await requireOwnMedia(tx, memberId, [{field: 'photoUrl', url: fields.photoUrl}]);
     // The id keeps an empty edit a valid statement.
-    await tx.update(members).set({id: memberId, ...fields, ...homeFields}).where(eq(members.id, memberId));
+    await tx.update(members).set({id: memberId, ...fields, ...nameColumns(fields.displayName), ...homeFields}).where(eq(members.id, memberId));
     return dropUnusedMedia(tx, before.photoUrl ? [mediaIdOf(before.photoUrl)] : []);
   });
   await files.remove(memberId, unusedFiles);

@@ -1,5 +1,7 @@
 import {completeEntry} from '@journal/core/entries/completeEntry';
 import type {EntryEdit, EntrySummary, FullEntry, NewEntry} from '@journal/core/entries/entrySchemas';
+import type {SharedEntry} from '@journal/core/people/peopleSchemas';
+import {trimEntry} from '@journal/core/people/trimEntry';
 import {and, eq, type SQL} from 'drizzle-orm';
 import {withMemberLocked} from '../accounts/withMemberLocked';
 import type {Stores} from '../context';
@@ -9,8 +11,10 @@ import {mediaUses} from '../db/schema/media';
 import {buryRecord, isNewRecord, nextRevision} from '../history/revisions';
 import {notFound} from '../http/refusals';
 import {dropUnusedMedia} from '../media/mediaQueries';
+import {readBylines} from '../people/readBylines';
 import {insertEntries} from './insertEntries';
 import {readSummaries} from './readSummaries';
+import {requireVisibleEntry} from './requireVisibleEntry';
 
 const ENTRY = {table: entries, noun: 'entry'};
 
@@ -30,8 +34,8 @@ export function saveEntry(db: Database, memberId: string, entry: NewEntry): Prom
   });
 }
 
-export const readEntry = (db: Database, memberId: string, id: string): Promise<FullEntry> => db.transaction(async (tx) => {
-  const summary = await readSummary(tx, memberId, id);
+async function readFullEntry(tx: Database, ownerId: string, id: string): Promise<FullEntry> {
+  const summary = await readSummary(tx, ownerId, id);
   if (!('line' in summary)) return summary;
   const [track] = await tx.select({points: tracks.points}).from(tracks).where(eq(tracks.entryId, id));
   const tagRows = await tx.select().from(tags).where(eq(tags.entryId, id)).orderBy(tags.order);
@@ -40,6 +44,12 @@ export const readEntry = (db: Database, memberId: string, id: string): Promise<F
     points: track!.points,
     tags: tagRows.map((tag) => ({id: tag.id, lat: tag.lat, lng: tag.lng, label: tag.label, photoUrl: tag.photoUrl ?? undefined})),
   };
+}
+
+export const readEntry = (db: Database, readerId: string, id: string): Promise<FullEntry | SharedEntry> => db.transaction(async (tx) => {
+  const {ownerId} = await requireVisibleEntry(tx, readerId, id);
+  const entry = await readFullEntry(tx, ownerId, id);
+  return ownerId === readerId ? entry : {...trimEntry(entry), ...(await readBylines(tx, readerId, [id])).get(id)!};
 }, SNAPSHOT);
 
 export const editEntry = (db: Database, memberId: string, id: string, edit: EntryEdit): Promise<EntrySummary> =>

@@ -1,5 +1,7 @@
 import {entryEditSchema, entrySummarySchema, fullEntrySchema, newEntrySchema} from '@journal/core/entries/entrySchemas';
 import {instantSchema} from '@journal/core/input/fieldSchemas';
+import {sharedEntrySchema} from '@journal/core/people/peopleSchemas';
+import {z} from 'zod';
 import type {Routes} from '../context';
 import {idParams, noContent} from '../http/commonSchemas';
 import {PATH_BODY_BYTES} from '../http/validation';
@@ -18,7 +20,7 @@ export const entryRoutes: Routes = async (app, {db, files}) => {
   }, (request) => saveEntry(db, request.memberId, request.body));
 
   app.get('/entries/:id', {
-    schema: {operationId: 'getEntry', params: idParams, response: {200: fullEntrySchema}},
+    schema: {operationId: 'getEntry', params: idParams, response: {200: z.union([sharedEntrySchema, fullEntrySchema])}},
   }, (request) => readEntry(db, request.memberId, request.params.id));
 
   app.patch('/entries/:id', {

@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger';
 import {entrySummarySchema, fullEntrySchema} from '@journal/core/entries/entrySchemas';
 import {accountSchema} from '@journal/core/members/memberSchemas';
+import {feedPageSchema, personSchema, profileSchema, reactionsSchema, sharedEntrySchema, sharedSummarySchema} from '@journal/core/people/peopleSchemas';
 import {savedRouteSchema} from '@journal/core/savedRoutes/savedRouteSchemas';
 import type {FastifyInstance} from 'fastify';
 import {createJsonSchemaTransform, createJsonSchemaTransformObject} from 'fastify-type-provider-zod';
@@ -12,6 +13,12 @@ const NAMED_SCHEMAS = {
   EntrySummary: entrySummarySchema,
   FullEntry: fullEntrySchema,
   SavedRoute: savedRouteSchema,
+  Person: personSchema,
+  Profile: profileSchema,
+  Reactions: reactionsSchema,
+  SharedSummary: sharedSummarySchema,
+  SharedEntry: sharedEntrySchema,
+  FeedPage: feedPageSchema,
   Problem: problemSchema,
   InvalidFields: invalidFieldsSchema,
 };

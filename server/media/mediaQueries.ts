@@ -7,6 +7,7 @@ import {media, mediaUses} from '../db/schema/media';
 import {members} from '../db/schema/members';
 import {idTaken, InvalidFields, notFound} from '../http/refusals';
 import {cleanPhoto} from './cleanPhoto';
+import {isShownToOthers} from './isShownToOthers';
 
 export type MediaReference = {field: string; url: string};
 
@@ -31,8 +32,8 @@ export async function storePhoto({db, files}: Stores, ownerId: string, id: strin
 }
 
 export async function readPhoto({db, files}: Stores, memberId: string, id: string): Promise<Buffer> {
-  const [stored] = await db.select().from(media).where(and(eq(media.id, id), eq(media.ownerId, memberId)));
-  if (!stored) throw notFound('photo');
+  const [stored] = await db.select().from(media).where(eq(media.id, id));
+  if (!stored || !(stored.ownerId === memberId || await isShownToOthers(db, stored))) throw notFound('photo');
   return files.read(stored.ownerId, stored.fileId);
 }
 

@@ -2,6 +2,7 @@ import {LIMITS} from '@journal/core/limits';
 import {and, eq, lt} from 'drizzle-orm';
 import type {Database} from '../db/database';
 import {members, spentNonces} from '../db/schema/members';
+import {nameColumns} from '../people/nameColumns';
 import {refusedToken, type Identity} from './idTokens';
 
 // Far more than the clocks of two servers differ by.
@@ -32,7 +33,7 @@ export async function isKnownIdentity(db: Database, {provider, sub}: Identity): 
 export async function memberIdOfIdentity(db: Database, {provider, sub, name, email}: Identity): Promise<string> {
   const kept = {provider, providerEmail: email};
   const [member] = await db.insert(members)
-    .values({...kept, providerSubject: sub, displayName: displayNameOf(name)})
+    .values({...kept, providerSubject: sub, ...nameColumns(displayNameOf(name))})
     .onConflictDoUpdate({target: [members.provider, members.providerSubject], set: kept})
     .returning({id: members.id});
   return member!.id;

@@ -8,6 +8,7 @@ import type {ServerContext} from '../context';
 import {migrateEmbedded} from '../db/openEmbedded';
 import {openPostgres} from '../db/openPostgres';
 import {MediaFiles} from '../media/MediaFiles';
+import {preparePeople} from '../people/preparePeople';
 import {installFaultSwitch} from './faultSwitch';
 import {createScratchPostgres, TEST_DATABASE_URL} from './scratchPostgres';
 import {installSeeding} from './seeding';
@@ -24,6 +25,7 @@ export async function startTestServer({port = 0, ...overrides}: Partial<ServerCo
   const {db, close} = await openEmptyDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'journal-media-'));
   const files = new MediaFiles(mediaDir);
+  await preparePeople({db, files});
   const app = await buildApp({db, files, signUpsPerMinute: Number.MAX_SAFE_INTEGER, logLevel: 'error', ...overrides});
   installFaultSwitch(app, db);
   installSeeding(app, db);

@@ -2,6 +2,7 @@ import type {EntryType} from '@journal/core/entries/entryKinds';
 import type {NewEntry, RoutePoint} from '@journal/core/entries/entrySchemas';
 import type {OUTCOMES, STREETS} from '@journal/core/poker/pokerHandSchema';
 import type {GUARD_SIZES} from '@journal/core/shave/shaveSchema';
+import {sql} from 'drizzle-orm';
 import {boolean, doublePrecision, index, integer, pgTable, primaryKey, text, timestamp, unique, uuid} from 'drizzle-orm/pg-core';
 import {instant, packedPoints, polylines} from './columns';
 import {exercises, inHistory} from './history';
@@ -23,7 +24,11 @@ export const entries = pgTable('entries', {
   line: polylines(),
   routeImageUrl: text(),
   updatedAt: timestamp({withTimezone: true}).notNull().defaultNow().$onUpdate(() => new Date()),
-}, (table) => [unique().on(table.ownerId, table.ordinal), index().on(table.ownerId, table.revision)]);
+}, (table) => [
+  unique().on(table.ownerId, table.ordinal),
+  index().on(table.ownerId, table.revision),
+  index('entries_public_index').on(table.ownerId, table.startedAt, table.id).where(sql`${table.isPublic}`),
+]);
 
 export const ofEntry = {entryId: uuid().notNull().references(() => entries.id, {onDelete: 'cascade'})};
 const listedInEntry = {...ofEntry, order: integer().notNull()};

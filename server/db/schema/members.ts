@@ -12,6 +12,8 @@ export const members = pgTable('members', {
   /** Shown to its member, and never used to find an account. */
   providerEmail: text(),
   displayName: text().notNull().default('Member'),
+  /** The folded name; see `nameColumns`. */
+  searchName: text(),
   photoUrl: text(),
   homeLat: doublePrecision(),
   homeLng: doublePrecision(),
