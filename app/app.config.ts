@@ -13,7 +13,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: {bundleIdentifier: APP_ID},
+  ios: {bundleIdentifier: APP_ID, usesAppleSignIn: Boolean(process.env.APPLE_IOS_CLIENT_ID?.trim())},
   android: {
     package: APP_ID,
     // Android delivers recorded fixes through a persisted job, which needs this.

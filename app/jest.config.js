@@ -18,7 +18,8 @@ const projectFor = (platform) => {
       preset.transformIgnorePatterns[0].replace('.pnpm|', 'nativewind|tinyqueue|'),
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    setupFilesAfterEnv: ['standIns', 'storageStandIns', 'recordingStandIns', 'nativeStyles'].map((name) => `<rootDir>/testing/jest/${name}.ts`),
+    setupFilesAfterEnv: ['standIns', 'storageStandIns', 'recordingStandIns', 'signInStandIns', 'nativeStyles']
+      .map((name) => `<rootDir>/testing/jest/${name}.ts`),
   };
 };
 

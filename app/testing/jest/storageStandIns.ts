@@ -7,7 +7,11 @@ Object.assign(globalThis, {XMLHttpRequest: XhrStandIn, FormData: jest.requireAct
 
 jest.mock('expo-sqlite', () => ({openDatabaseAsync: () => mockPhone.database.open()}));
 
-jest.mock('expo-crypto', () => ({...jest.requireActual('expo-crypto'), randomUUID: jest.requireActual('node:crypto').randomUUID}));
+jest.mock('expo-crypto', () => {
+  const {createHash, randomFillSync, randomUUID} = jest.requireActual('node:crypto');
+  const digestStringAsync = async (algorithm, text, {encoding = 'hex'} = {}) => createHash(algorithm).update(text).digest(encoding);
+  return {...jest.requireActual('expo-crypto'), randomUUID, getRandomValues: randomFillSync, digestStringAsync};
+});
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');

@@ -6,6 +6,7 @@ import {ErrorText} from '@/components/blocks/ErrorText/ErrorText';
 import {FilledButton} from '@/components/blocks/FilledButton/FilledButton';
 import {Page} from '@/components/blocks/Page/Page';
 import {TextField} from '@/components/blocks/TextField/TextField';
+import {ProviderButtons} from '@/components/screens/account/ProviderButtons/ProviderButtons';
 import {useAction} from '@/hooks/useAction';
 
 type CredentialsFormProps = PropsWithChildren<{
@@ -55,6 +56,7 @@ export const CredentialsForm: FC<CredentialsFormProps> = ({submitLabel, isNewAcc
       <ErrorText message={submit.failure} />
       <FilledButton label={submit.failure ? 'Retry' : submitLabel} isBusy={submit.isBusy} onPress={submit.run} />
       {children}
+      <ProviderButtons />
     </Page>
   );
 };

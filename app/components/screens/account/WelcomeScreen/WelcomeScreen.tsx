@@ -5,6 +5,7 @@ import {FilledButton} from '@/components/blocks/FilledButton/FilledButton';
 import {Page} from '@/components/blocks/Page/Page';
 import {TextButton} from '@/components/blocks/TextButton/TextButton';
 import {Typography} from '@/components/blocks/Typography/Typography';
+import {ProviderButtons} from '@/components/screens/account/ProviderButtons/ProviderButtons';
 import type {ScreenProps} from '@/types/navigation';
 
 export const WelcomeScreen: FC<ScreenProps<'Welcome'>> = ({navigation}) => (
@@ -14,6 +15,7 @@ export const WelcomeScreen: FC<ScreenProps<'Welcome'>> = ({navigation}) => (
       <Typography role="heading" variant="title" className="text-center">Activity Tracking Social</Typography>
       <Typography className="text-center text-muted">Every walk, ride and workout in one journal, and every route on one map.</Typography>
     </View>
+    <ProviderButtons />
     <FilledButton label="Create an account" onPress={() => navigation.navigate('SignUp')} />
     <TextButton label="I already have an account" onPress={() => navigation.navigate('SignIn')} />
   </Page>
