@@ -10,6 +10,8 @@ import {ProgressScreen} from '@/components/screens/gym/ProgressScreen/ProgressSc
 import {SavedRoutesScreen} from '@/components/screens/savedRoutes/SavedRoutesScreen/SavedRoutesScreen';
 import {ShaveFormScreen} from '@/components/screens/forms/ShaveFormScreen/ShaveFormScreen';
 import {NotFoundScreen} from '@/components/screens/links/NotFoundScreen/NotFoundScreen';
+import {FindPeopleScreen} from '@/components/screens/people/FindPeopleScreen/FindPeopleScreen';
+import {ProfileScreen} from '@/components/screens/people/ProfileScreen/ProfileScreen';
 import {PreferencesScreen} from '@/components/screens/settings/PreferencesScreen/PreferencesScreen';
 import {Stack, STACK_OPTIONS} from './stack';
 import {Tabs} from './Tabs';
@@ -20,6 +22,8 @@ export const ScreenStack: FC = () => (
   <Stack.Navigator screenOptions={STACK_OPTIONS}>
     <Stack.Screen name="Tabs" component={Tabs} options={{headerShown: false}} />
     <Stack.Screen name="Entry" component={EntryScreen} />
+    <Stack.Screen name="Profile" component={ProfileScreen} />
+    <Stack.Screen name="FindPeople" component={FindPeopleScreen} options={{title: 'Find people'}} />
     <Stack.Screen name="Gym" component={GymScreen} />
     <Stack.Screen name="PhotoForm" component={PhotoFormScreen} options={{title: 'Photo'}} />
     <Stack.Screen name="ShaveForm" component={ShaveFormScreen} options={{title: 'Shave'}} />

@@ -5,7 +5,9 @@ import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {JournalTab} from '@/components/screens/journal/JournalTab/JournalTab';
 import {MapTab} from '@/components/screens/map/MapTab/MapTab';
+import {FeedTab} from '@/components/screens/people/FeedTab/FeedTab';
 import {LiveBar} from '@/components/screens/recording/LiveBar/LiveBar';
+import {useAccount} from '@/hooks/useAccount';
 import {usePalette} from '@/hooks/usePalette';
 import type {ScreenProps, TabParams} from '@/types/navigation';
 
@@ -27,6 +29,7 @@ const withLiveBar = (props: BottomTabBarProps): ReactNode => (
 
 export const Tabs: FC<ScreenProps<'Tabs'>> = ({navigation}) => {
   const palette = usePalette();
+  const {friendsFeed} = useAccount();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -46,6 +49,7 @@ export const Tabs: FC<ScreenProps<'Tabs'>> = ({navigation}) => {
           headerRight: () => <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} className="mr-xs" />,
         }}
       />
+      {friendsFeed && <Tab.Screen name="Feed" component={FeedTab} options={tabOf('Feed', 'account-multiple-outline')} />}
     </Tab.Navigator>
   );
 };

@@ -8,8 +8,10 @@ const GUEST_PATHS = {Welcome: 'welcome', SignIn: 'sign-in', SignUp: 'register'} 
 const ONBOARDING_PATHS = {NameStep: 'onboarding/name', PhotoStep: 'onboarding/photo'} satisfies Paths;
 
 const MEMBER_PATHS: Paths = {
-  Tabs: {screens: {Map: 'map', Journal: 'journal'}},
+  Tabs: {screens: {Map: 'map', Journal: 'journal', Feed: 'feed'}},
   Entry: 'entry/:id',
+  Profile: 'people/:id',
+  FindPeople: 'people',
   Settings: 'settings',
   Tracking: 'tracking/:type',
   Summary: 'summary',

@@ -5,6 +5,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 export type TabParams = {
   Map: {reveal?: string} | undefined;
   Journal: undefined;
+  Feed: undefined;
 };
 
 /** Params hold ids, never records, so that a web link survives a reload. */
@@ -17,6 +18,8 @@ export type StackParams = {
   NotFound: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Entry: {id: string};
+  Profile: {id: string};
+  FindPeople: undefined;
   Settings: undefined;
   Tracking: {type: GpsType};
   Summary: undefined;

@@ -1,9 +1,9 @@
-import type {FC} from 'react';
-import {Pressable, type PressableProps} from 'react-native';
+import type {ComponentPropsWithRef, FC} from 'react';
+import {Pressable} from 'react-native';
 import {classNames} from '@/utils/classNames';
 
 /** The base of every control: a role, a thumb-sized target, and a sign that it is pressed. */
-export const Tappable: FC<PressableProps> = ({className, ...rest}) => (
+export const Tappable: FC<ComponentPropsWithRef<typeof Pressable>> = ({className, ...rest}) => (
   <Pressable
     role="button"
     {...rest}

@@ -14,14 +14,14 @@ import {Typography} from '@/components/blocks/Typography/Typography';
 
 type OutingDetailProps = {
   outing: GpsSummary;
-  /** Until it loads, the history's simplified line stands in. */
+  /** Until it loads, or if trimming left none of its points, the simplified line stands in. */
   track?: {points: RoutePoint[]; tags: Tag[]};
 };
 
 export const OutingDetail: FC<OutingDetailProps> = ({outing, track}) => {
   const [openTag, setOpenTag] = useState<Tag | null>(null);
   const points = track?.points;
-  const segments = useMemo(() => points ? splitAtPauses(points) : decodeLine(outing.line), [points, outing.line]);
+  const segments = useMemo(() => points?.length ? splitAtPauses(points) : decodeLine(outing.line), [points, outing.line]);
 
   return (
     <>
