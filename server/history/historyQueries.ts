@@ -13,17 +13,20 @@ export const ENTRIES_PER_PAGE = 500;
 /** Past this many changed entries, pages in parallel are quicker than one long reply. */
 export const MAX_CHANGED_ENTRIES = 2 * ENTRIES_PER_PAGE;
 
-type Head = {revision: number; version: string; pageCount: number};
+/** A version is `lineage.revision`, and revisions compare only within one lineage. */
+type Head = {lineage: string; revision: number; version: string; pageCount: number};
 type Revised = typeof entries | typeof savedRoutes | typeof exercises | typeof tombstones;
 
 const NO_RECORDS = {items: [], savedRoutes: [], exercises: [], deletedIds: []};
 
 const fromHead = <Result>(db: Database, memberId: string, read: (tx: Database, head: Head) => Promise<Result>): Promise<Result> =>
   db.transaction(async (tx) => {
-    const [member] = await tx.select({revision: members.revision, nextOrdinal: members.nextOrdinal}).from(members).where(eq(members.id, memberId));
+    const {restoreId, revision, nextOrdinal} = members;
+    const [member] = await tx.select({restoreId, revision, nextOrdinal}).from(members).where(eq(members.id, memberId));
     if (!member) throw signedOut();
     const pageCount = Math.max(1, Math.ceil(member.nextOrdinal / ENTRIES_PER_PAGE));
-    return read(tx, {revision: member.revision, version: `${memberId}.${member.revision}`, pageCount});
+    const lineage = member.restoreId ?? memberId;
+    return read(tx, {lineage, revision: member.revision, version: `${lineage}.${member.revision}`, pageCount});
   }, SNAPSHOT);
 
 const revisedAfter = (table: Revised, memberId: string, revision: number): SQL | undefined =>
@@ -46,11 +49,11 @@ export const readHistoryPage = (db: Database, memberId: string, page: number): P
   });
 
 export const readChanges = (db: Database, memberId: string, since: string): Promise<HistoryChanges> =>
-  fromHead(db, memberId, async (tx, {revision, version}) => {
+  fromHead(db, memberId, async (tx, {lineage, revision, version}) => {
     if (since === version) return {...NO_RECORDS, version, mustReload: false};
-    const [, markedMember, markedRevision] = /^(.+)\.(\d{1,15})$/.exec(since) ?? [];
+    const [, markedLineage, markedRevision] = /^(.+)\.(\d{1,15})$/.exec(since) ?? [];
     const changed = (table: Revised): SQL | undefined => revisedAfter(table, memberId, Number(markedRevision));
-    const isKnown = markedMember === memberId && Number(markedRevision) < revision;
+    const isKnown = markedLineage === lineage && Number(markedRevision) < revision;
     if (!isKnown || await tx.$count(entries, changed(entries)) > MAX_CHANGED_ENTRIES) return {...NO_RECORDS, version, mustReload: true};
     const deleted = await tx.select({id: tombstones.id}).from(tombstones).where(changed(tombstones));
     return {

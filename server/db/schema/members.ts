@@ -29,6 +29,8 @@ export const members = pgTable('members', {
   recordingReminder: boolean().notNull().default(false),
   /** Grows with each change to the member's history; the changed rows carry the same number. */
   revision: bigint({mode: 'number'}).notNull().default(0),
+  /** New with each restore from a backup, which turns the history back: what devices have cached is then unknown. */
+  restoreId: uuid(),
   nextOrdinal: integer().notNull().default(0),
   createdAt: timestamp({withTimezone: true}).notNull().defaultNow(),
 }, (table) => [unique().on(table.provider, table.providerSubject), index().on(table.homeCityId, table.createdAt)]);
