@@ -12,6 +12,7 @@ import {Logbook} from '@/utils/Logbook/Logbook';
 import {Membership} from '@/utils/Membership/Membership';
 import {Outbox} from '@/utils/Outbox/Outbox';
 import {PhotoVault} from '@/utils/PhotoVault/PhotoVault';
+import {releaseUnusedPhotos} from '@/utils/PhotoVault/utils/releaseUnusedPhotos';
 import {TrackShelf} from '@/utils/TrackShelf/TrackShelf';
 
 export type DataServices = {
@@ -47,7 +48,8 @@ export function createDataServices(device: Device): DataServices {
   const photos = new PhotoVault(db, device, gatekeeper);
   const outbox = new Outbox(queue, new Courier(api, tracks, device.photoFiles), gatekeeper, fetchDelivered);
   const history = new History({db, store, api, gatekeeper, queue, tracks});
-  const membership = new Membership({store, api, gatekeeper, queue, outbox, photos});
+  const bookmarks = new Bookmarks(db, gatekeeper);
+  const membership = new Membership({store, api, gatekeeper, queue, outbox, photos, bookmarks});
   const chores = [outbox.sending, history.fetching, membership.fetching];
   const ready = queue.load().then(() => gatekeeper.load());
   let unsubscribes: (() => void)[] = [];
@@ -71,6 +73,7 @@ export function createDataServices(device: Device): DataServices {
       store.sub(gatekeeper.memberIdAtom, () => queryClient.clear()),
       store.sub(gatekeeper.tokenAtom, sync),
       device.watchForChances(sync),
+      releaseUnusedPhotos({store, history, membership, tracks, photos}),
     ];
     void sync();
     // What cannot be removed now is tried again at the next launch.
@@ -84,6 +87,5 @@ export function createDataServices(device: Device): DataServices {
   }
 
   const logbook = new Logbook(outbox, tracks, gatekeeper);
-  const bookmarks = new Bookmarks(db, gatekeeper);
   return {store, db, api, queryClient, membership, history, logbook, outbox, photos, bookmarks, ready, sync, start, stop};
 }

@@ -71,6 +71,45 @@ test("deleting the account wipes that member's data on the device, and nobody el
   expect([stateOf(device), counts()]).toEqual(['signedIn', before]);
 });
 
+describe('when the reply to deleting the account is lost', () => {
+  const heldOn = (device) => [stateOf(device), device.files.size, device.database.count('members')];
+
+  async function deviceWithPhoto() {
+    const signedIn = await signedInDevice();
+    await signedIn.logbook.saveEntry(sampleWalk({routeImageUrl: (await signedIn.photos.keep('file:///map')).url})).then(signedIn.sync);
+    return signedIn;
+  }
+
+  test('the device finds out, and wipes itself', async () => {
+    const {device, member, membership} = await deviceWithPhoto();
+    await setFault(serverUrl, {member: member.id, mode: 'loseReply', call: 'DELETE /api/me', times: 1});
+    await membership.deleteAccount();
+    expect(heldOn(device)).toEqual(['signedOut', 0, 0]);
+  });
+
+  test('it does so at the next launch if the network went too', async () => {
+    const {device, membership} = await deviceWithPhoto();
+    const {transport} = device;
+    device.transport = (call) => transport(call).then(() => {
+      device.setOnline(false);
+      throw new Error('Lost');
+    });
+    await expect(membership.deleteAccount()).rejects.toMatchObject({status: 0});
+    Object.assign(device, {transport, isOnline: true});
+    await (await device.launch()).services.sync();
+    expect(heldOn(device)).toEqual(['signedOut', 0, 0]);
+  });
+
+  test.each([['fail', 'never went through'], ['unauthorized', 'was refused']])('a 401 wipes nothing if it met "%s" and %s', async (mode) => {
+    const {device, member, membership, sync} = await deviceWithPhoto();
+    await setFault(serverUrl, {member: member.id, mode, call: 'DELETE /api/me'});
+    await expect(membership.deleteAccount()).rejects.toThrow();
+    await setFault(serverUrl, {member: member.id, mode: 'unauthorized'});
+    await sync();
+    expect(heldOn(device)).toEqual(['expired', 1, 1]);
+  });
+});
+
 test('a keychain that cannot be read is not a sign-out', async () => {
   const {device} = await signedInDevice();
   device.isKeychainLocked = true;

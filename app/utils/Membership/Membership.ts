@@ -9,13 +9,26 @@ import {deleteAccount, getAccount, register, signIn, signOut} from '@/openapi-cl
 import type {AtomStore} from '@/types/Device';
 import type {ApiGateway} from '@/utils/ApiGateway/ApiGateway';
 import {parseEdit, parseInput} from '@/utils/ApiGateway/parseInput';
+import type {RequestFailure} from '@/utils/ApiGateway/RequestFailure';
+import type {Bookmarks} from '@/utils/Bookmarks/Bookmarks';
 import type {ChangeQueue} from '@/utils/ChangeQueue/ChangeQueue';
 import {Chore} from '@/utils/Chore/Chore';
 import type {Gatekeeper, SignInState} from '@/utils/Gatekeeper/Gatekeeper';
 import type {Outbox} from '@/utils/Outbox/Outbox';
 import type {PhotoVault} from '@/utils/PhotoVault/PhotoVault';
 
-type Dependencies = {store: AtomStore; api: ApiGateway; gatekeeper: Gatekeeper; queue: ChangeQueue; outbox: Outbox; photos: PhotoVault};
+type Dependencies = {
+  store: AtomStore;
+  api: ApiGateway;
+  gatekeeper: Gatekeeper;
+  queue: ChangeQueue;
+  outbox: Outbox;
+  photos: PhotoVault;
+  bookmarks: Bookmarks;
+};
+
+/** Set from just before the call that deletes the account until it is known whether that went through. */
+const DELETION_IN_DOUBT = 'deletionInDoubt';
 
 /** Signing in and out, and the member's account. */
 export class Membership {
@@ -26,6 +39,7 @@ export class Membership {
   readonly tokenAtom: Atom<string | null>;
   readonly stateAtom: Atom<SignInState>;
   readonly fetching = new Chore(() => this.update());
+  private isDeleting = false;
 
   constructor(private readonly deps: Dependencies) {
     const {gatekeeper, queue} = deps;
@@ -74,24 +88,51 @@ export class Membership {
 
   /** Deletes the account on the server, and then all that this device holds of it. */
   async deleteAccount(): Promise<void> {
-    const {api, gatekeeper, photos, queue} = this.deps;
+    const {gatekeeper} = this.deps;
     const memberId = gatekeeper.requireMemberId();
-    await deleteAccount(api.using((await gatekeeper.pass())?.token ?? null));
-    await photos.removeAllOf(memberId);
-    await gatekeeper.dismiss(memberId, {wipe: true});
-    await queue.load();
+    this.isDeleting = true;
+    try {
+      await this.askForDeletion().finally(() => this.isDeleting = false);
+    } catch (error) {
+      await this.fetching.run();
+      if (gatekeeper.memberId === memberId) throw error;
+    }
+    await this.wipe(memberId);
   }
 
   async edit(edit: AccountEdit): Promise<void> {
     await this.deps.outbox.add(this.deps.gatekeeper.requireMemberId(), {kind: 'editAccount', edit: parseEdit(accountEditSchema, edit)});
   }
 
+  private async askForDeletion(): Promise<void> {
+    const {api, bookmarks, gatekeeper} = this.deps;
+    const wasInDoubt = await bookmarks.read<boolean>(DELETION_IN_DOUBT) ?? false;
+    await bookmarks.write(DELETION_IN_DOUBT, true);
+    await deleteAccount(api.using((await gatekeeper.pass())?.token ?? null)).catch(async (failure: RequestFailure) => {
+      // A 4xx says that this call deleted nothing. With no reply, or a proxy's 5xx, it may have.
+      if (failure.status >= 400 && failure.status < 500) await bookmarks.write(DELETION_IN_DOUBT, wasInDoubt);
+      throw failure;
+    });
+  }
+
+  private async wipe(memberId: string): Promise<void> {
+    const {gatekeeper, photos, queue} = this.deps;
+    await photos.removeAllOf(memberId);
+    await gatekeeper.dismiss(memberId, {wipe: true});
+    await queue.load();
+  }
+
   private async update(): Promise<void> {
-    const {api, gatekeeper, queue, store} = this.deps;
+    const {api, bookmarks, gatekeeper, queue, store} = this.deps;
+    const {memberId} = gatekeeper;
+    // The token settles the doubt: it is dead if the deletion went through.
+    const isInDoubt = await bookmarks.read<boolean>(DELETION_IN_DOUBT) && !this.isDeleting && memberId === gatekeeper.memberId;
+    if (memberId && isInDoubt && store.get(this.stateAtom) === 'expired') return this.wipe(memberId);
     const pass = await gatekeeper.pass();
     if (!pass) return;
     const delivered = queue.of(pass.memberId).filter(({isDelivered, change}) => isDelivered && change.kind === 'editAccount');
     const {data: account} = await getAccount(api.using(pass.token));
+    if (isInDoubt && !this.isDeleting) await bookmarks.write(DELETION_IN_DOUBT, false);
     if (!isSameValue(account, store.get(gatekeeper.accountAtom))) await gatekeeper.updateAccount(account);
     await queue.settle(delivered);
   }

@@ -56,6 +56,11 @@ export class PhotoVault {
     return this.remove(lt(photoCopies.keptAt, Date.now() - KEEP_MS), this.holders);
   }
 
+  /** Removes these copies now, unless a holder needs them. */
+  release(urls: string[]): Promise<void> {
+    return this.remove(isAmong(photoCopies.url, urls), this.holders);
+  }
+
   removeAllOf(memberId: string): Promise<void> {
     return this.remove(eq(photoCopies.memberId, memberId), []);
   }

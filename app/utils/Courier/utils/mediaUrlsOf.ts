@@ -1,11 +1,8 @@
 import type {NewEntry} from '@journal/core/entries/entrySchemas';
 import type {Change} from '@journal/core/history/pendingChange';
+import {photoUrlsOf} from '@journal/core/media/photoUrlsOf';
 
-function candidatesOf(change: Change, entry: NewEntry | null): (string | null | undefined)[] {
-  if (change.kind === 'editAccount') return [change.edit.photoUrl];
-  if (entry?.type === 'photo') return entry.photos.map(({url}) => url);
-  return entry && 'tags' in entry ? [entry.routeImageUrl, ...entry.tags.map(({photoUrl}) => photoUrl)] : [];
+export function mediaUrlsOf(change: Change, entry: NewEntry | null): string[] {
+  if (change.kind === 'editAccount') return change.edit.photoUrl ? [change.edit.photoUrl] : [];
+  return entry ? photoUrlsOf(entry) : [];
 }
-
-export const mediaUrlsOf = (change: Change, entry: NewEntry | null): string[] =>
-  candidatesOf(change, entry).filter((url) => typeof url === 'string');
