@@ -34,11 +34,15 @@ export const LiveBar: FC = () => {
       >
         <Pulse isActive={state === 'running'}><KindBadge type={type} /></Pulse>
         <View className="flex-1">
-          <Typography numberOfLines={1} className="font-semibold">{label}</Typography>
-          <Typography numberOfLines={1} variant="caption">{status}</Typography>
+          <View className="flex-row flex-wrap gap-x-s">
+            <Typography variant="caption" className="font-semibold text-ink">{label}</Typography>
+            <Typography variant="caption">{status}</Typography>
+          </View>
+          <View className="flex-row flex-wrap gap-x-l">
+            <Typography variant="figure" maxFontSizeMultiplier={1.2}>{time}</Typography>
+            <Typography variant="figure" maxFontSizeMultiplier={1.2}>{amount}</Typography>
+          </View>
         </View>
-        <Typography variant="figure" maxFontSizeMultiplier={1.2}>{time}</Typography>
-        <Typography variant="figure" maxFontSizeMultiplier={1.2} className="pl-xs">{amount}</Typography>
         <Icon name="chevron-right" tone="muted" />
       </Tappable>
     </View>
