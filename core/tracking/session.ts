@@ -24,8 +24,8 @@ export type Session = {
   isPublic: boolean;
 };
 
-const SHORT_SEC = 60;
-const SHORT_M = 50;
+export const SHORT_SEC = 60;
+export const SHORT_M = 50;
 const GPS_SILENCE_MS = 60_000;
 // A gym session needs no running app, and phones close apps between sets.
 const GYM_SILENCE_MS = 3_600_000;

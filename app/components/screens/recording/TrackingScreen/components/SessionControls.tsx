@@ -1,6 +1,7 @@
 import {ENTRY_KINDS} from '@journal/core/entries/entryKinds';
+import {formatDistance} from '@journal/core/format/formatDistance';
 import type {Position} from '@journal/core/geo/position';
-import {isTooShort} from '@journal/core/tracking/session';
+import {isTooShort, SHORT_M, SHORT_SEC} from '@journal/core/tracking/session';
 import {useNavigation} from '@react-navigation/native';
 import {type FC, useState} from 'react';
 import {View} from 'react-native';
@@ -9,6 +10,7 @@ import {FilledButton} from '@/components/blocks/FilledButton/FilledButton';
 import {TextButton} from '@/components/blocks/TextButton/TextButton';
 import {useAction} from '@/hooks/useAction';
 import {useAppServices} from '@/hooks/useAppServices';
+import {useUnits} from '@/hooks/useUnits';
 import {askToConfirm} from '@/utils/askToConfirm/askToConfirm';
 import type {LiveSession} from '@/utils/Recorder/types/LiveSession';
 import {DropTagSheet} from './DropTagSheet';
@@ -18,6 +20,7 @@ const SIDE = 'min-h-60 flex-1 flex-col gap-0';
 export const SessionControls: FC<{session: LiveSession; here: Position | null}> = ({session, here}) => {
   const {recorder} = useAppServices();
   const navigation = useNavigation();
+  const units = useUnits();
   // The tag belongs where the button was pressed, however far the member walks while typing.
   const [tagPlace, setTagPlace] = useState<Position | null>(null);
   const isRunning = session.state === 'running';
@@ -28,7 +31,8 @@ export const SessionControls: FC<{session: LiveSession; here: Position | null}> 
     // Fixes may have been stored since this was drawn.
     const isShort = isTooShort(recorder.session ?? session, Date.now());
     const title = `Discard this ${ENTRY_KINDS[session.type].noun}?`;
-    if (isShort && await askToConfirm({title, message: 'It is under 60 seconds or 50 metres.', confirmLabel: 'Discard', cancelLabel: 'Keep'})) {
+    const message = `It is under ${SHORT_SEC} seconds or ${formatDistance(SHORT_M, units)}.`;
+    if (isShort && await askToConfirm({title, message, confirmLabel: 'Discard', cancelLabel: 'Keep'})) {
       await recorder.discard();
       navigation.goBack();
     } else {

@@ -9,6 +9,7 @@ import {PathMap} from '@/components/blocks/PathMap/PathMap';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {useAppServices} from '@/hooks/useAppServices';
 import {useOwnPosition} from '@/hooks/useOwnPosition';
+import {useUnits} from '@/hooks/useUnits';
 import {classNames} from '@/utils/classNames';
 import type {LocationAccess} from '@/utils/Locator/types/LocationDevice';
 import type {LiveSession} from '@/utils/Recorder/types/LiveSession';
@@ -26,6 +27,7 @@ export const Tracker: FC<TrackerProps> = ({type, session, access}) => {
   const {locator, recordingFeed} = useAppServices();
   const hasFeedFailed = useAtomValue(recordingFeed.hasFailedAtom);
   const ownPosition = useOwnPosition();
+  const units = useUnits();
   const insets = useSafeAreaInsets();
   const pathEnd = session?.meter.last ?? null;
   const here = session?.state === 'running' ? pathEnd ?? ownPosition : ownPosition ?? pathEnd;
@@ -36,7 +38,7 @@ export const Tracker: FC<TrackerProps> = ({type, session, access}) => {
       </View>
       <View className={classNames(COLUMN, 'gap-s pt-xs')}>
         <View>
-          <StatusLine {...describeStatus({session, access, hasPosition: ownPosition !== null, hasFeedFailed})} />
+          <StatusLine {...describeStatus({session, access, hasPosition: ownPosition !== null, hasFeedFailed, units})} />
           <Readout session={session} />
         </View>
         {session ? <SessionControls session={session} here={here} /> : <StartButton type={type} />}
