@@ -1,4 +1,4 @@
-import {DarkTheme, DefaultTheme, type DocumentTitleOptions, NavigationContainer, type Theme} from '@react-navigation/native';
+import {DarkTheme, DefaultTheme, type DocumentTitleOptions, getPathFromState, NavigationContainer, type Theme} from '@react-navigation/native';
 import {StatusBar} from 'expo-status-bar';
 import {useAtomValue} from 'jotai';
 import {type FC, useMemo} from 'react';
@@ -8,8 +8,10 @@ import {Spinner} from '@/components/blocks/Spinner/Spinner';
 import {useAppServices} from '@/hooks/useAppServices';
 import {usePalette} from '@/hooks/usePalette';
 import {useRecorderUpkeep} from '@/hooks/useRecorderUpkeep';
+import {answerOpenQuestion} from '@/utils/askToConfirm/openQuestion';
 import {type Palette, PALETTES} from '@/utils/palette';
 import {GuestStack} from './GuestStack';
+import {launchLink} from './launchLink';
 import {LINKS} from './links';
 import {OnboardingStack} from './OnboardingStack';
 import {ScreenStack} from './ScreenStack';
@@ -38,7 +40,18 @@ export const Navigation: FC = () => {
   const AreaStack = STACKS[area];
   // Each area has its own links and history, so the browser's Back never leads to a screen that is not there.
   return (
-    <NavigationContainer key={area} theme={theme} linking={LINKS[area]} initialState={openingState} documentTitle={PAGE_TITLE}>
+    <NavigationContainer
+      key={area}
+      theme={theme}
+      linking={LINKS[area]}
+      initialState={openingState}
+      documentTitle={PAGE_TITLE}
+      onStateChange={(state) => {
+        if (state && area === 'member') launchLink.keep(getPathFromState(state, LINKS.member.config));
+        // The browser's Back can leave the screen that asked.
+        answerOpenQuestion(false);
+      }}
+    >
       <StatusBar style="auto" />
       <AreaStack />
       <QuestionSheet />

@@ -1,3 +1,4 @@
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import type {FC} from 'react';
 import {EntryScreen} from '@/components/screens/entry/EntryScreen/EntryScreen';
 import {SummaryScreen} from '@/components/screens/recording/SummaryScreen/SummaryScreen';
@@ -12,6 +13,8 @@ import {ShaveFormScreen} from '@/components/screens/forms/ShaveFormScreen/ShaveF
 import {NotFoundScreen} from '@/components/screens/links/NotFoundScreen/NotFoundScreen';
 import {FindPeopleScreen} from '@/components/screens/people/FindPeopleScreen/FindPeopleScreen';
 import {ProfileScreen} from '@/components/screens/people/ProfileScreen/ProfileScreen';
+import {HomeSettingScreen} from '@/components/screens/settings/HomeSettingScreen/HomeSettingScreen';
+import {NameAndPhotoScreen} from '@/components/screens/settings/NameAndPhotoScreen/NameAndPhotoScreen';
 import {PreferencesScreen} from '@/components/screens/settings/PreferencesScreen/PreferencesScreen';
 import {Stack, STACK_OPTIONS} from './stack';
 import {Tabs} from './Tabs';
@@ -20,7 +23,7 @@ const OVERLAY = {presentation: 'transparentModal', animation: 'fade', headerShow
 
 export const ScreenStack: FC = () => (
   <Stack.Navigator screenOptions={STACK_OPTIONS}>
-    <Stack.Screen name="Tabs" component={Tabs} options={{headerShown: false}} />
+    <Stack.Screen name="Tabs" component={Tabs} options={({route}) => ({headerShown: false, title: getFocusedRouteNameFromRoute(route) ?? 'Map'})} />
     <Stack.Screen name="Entry" component={EntryScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="FindPeople" component={FindPeopleScreen} options={{title: 'Find people'}} />
@@ -32,6 +35,8 @@ export const ScreenStack: FC = () => (
     <Stack.Screen name="SavedRoutes" component={SavedRoutesScreen} options={{title: 'Saved routes'}} />
     <Stack.Screen name="ConvertRoute" component={ConvertRouteScreen} options={{...OVERLAY, title: 'Convert route'}} />
     <Stack.Screen name="Settings" component={PreferencesScreen} />
+    <Stack.Screen name="NameAndPhoto" component={NameAndPhotoScreen} options={{title: 'Name and photo'}} />
+    <Stack.Screen name="HomeSetting" component={HomeSettingScreen} options={{title: 'Home'}} />
     <Stack.Screen name="Tracking" component={TrackingScreen} />
     <Stack.Screen name="Summary" component={SummaryScreen} />
     <Stack.Screen name="NotFound" component={NotFoundScreen} options={{title: 'Not found'}} />

@@ -1,5 +1,7 @@
 import {BottomTabBar, type BottomTabBarProps, type BottomTabNavigationOptions, createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {findFocusedRoute} from '@react-navigation/native';
 import type {FC, ReactNode} from 'react';
+import {Platform, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
@@ -14,6 +16,9 @@ import type {ScreenProps, TabParams} from '@/types/navigation';
 const Tab = createBottomTabNavigator<TabParams>();
 
 const TAB_BAR_HEIGHT = 56;
+
+/** A browser only stacks the tabs, so those behind would still take the keyboard's focus. */
+const OUT_OF_REACH = Platform.select({web: {visibility: 'hidden'} as ViewStyle});
 
 const tabOf = (label: string, icon: IconName): BottomTabNavigationOptions => ({
   tabBarAccessibilityLabel: label,
@@ -34,11 +39,12 @@ export const Tabs: FC<ScreenProps<'Tabs'>> = ({navigation}) => {
   return (
     <Tab.Navigator
       tabBar={withLiveBar}
-      screenOptions={{
+      screenOptions={({navigation: tabs, route}) => ({
+        sceneStyle: findFocusedRoute(tabs.getState())?.name === route.name ? undefined : OUT_OF_REACH,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelStyle: {fontSize: 12},
         tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
-      }}
+      })}
     >
       <Tab.Screen name="Map" component={MapTab} options={{...tabOf('Map', 'map-outline'), headerShown: false}} />
       <Tab.Screen

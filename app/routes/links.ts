@@ -1,11 +1,12 @@
 import {getStateFromPath, type LinkingOptions, type PathConfigMap} from '@react-navigation/native';
+import {Platform} from 'react-native';
 import type {StackParams} from '@/types/navigation';
 
 type Paths = PathConfigMap<StackParams>;
 
 const GUEST_PATHS = {Welcome: 'welcome', SignIn: 'sign-in', SignUp: 'register'} satisfies Paths;
 
-const ONBOARDING_PATHS = {NameStep: 'onboarding/name', PhotoStep: 'onboarding/photo'} satisfies Paths;
+const ONBOARDING_PATHS = {NameStep: 'onboarding/name', PhotoStep: 'onboarding/photo', HomeStep: 'onboarding/home'} satisfies Paths;
 
 const MEMBER_PATHS: Paths = {
   Tabs: {screens: {Map: 'map', Journal: 'journal', Feed: 'feed'}},
@@ -13,6 +14,8 @@ const MEMBER_PATHS: Paths = {
   Profile: 'people/:id',
   FindPeople: 'people',
   Settings: 'settings',
+  NameAndPhoto: 'settings/profile',
+  HomeSetting: 'settings/home',
   Tracking: 'tracking/:type',
   Summary: 'summary',
   Gym: 'gym',
@@ -22,24 +25,28 @@ const MEMBER_PATHS: Paths = {
   SavedRoutes: 'saved-routes',
   ConvertRoute: 'saved-routes/:routeId',
   Progress: 'progress',
-  NotFound: '*',
 };
 
 const WAYS_IN: string[] = ['', ...Object.values(GUEST_PATHS), ...Object.values(ONBOARDING_PATHS)];
 
 const isWayIn = (path: string): boolean => WAYS_IN.includes(path.replace(/^\/+|\/*(\?.*)?$/g, ''));
 
-/** `first` lies under every linked screen, so that Back has somewhere to go, and stands in for the links of other areas. */
-function linksOf(first: keyof StackParams, screens: Paths, isElsewhere?: (path: string) => boolean): LinkingOptions<StackParams> {
+/** `first` lies under every linked screen, so that Back has somewhere to go. */
+function linksOf(first: keyof StackParams, screens: Paths, inBrowser: Paths = {}): LinkingOptions<StackParams> {
+  const prefixes = ['activitytracking://'];
+  // A phone ignores links that it does not know, such as the return from a social sign-in.
+  if (Platform.OS !== 'web') return {prefixes, config: {initialRouteName: first, screens}};
   return {
-    prefixes: ['activitytracking://'],
-    config: {initialRouteName: first, screens},
-    getStateFromPath: (path, config) => (isElsewhere?.(path) ? undefined : getStateFromPath(path, config)) ?? {routes: [{name: first}]},
+    prefixes,
+    config: {initialRouteName: first, screens: {...screens, ...inBrowser}},
+    // Another area's link leads to this one's first screen.
+    getStateFromPath: (path, config) =>
+      (first === 'Tabs' && isWayIn(path) ? undefined : getStateFromPath(path, config)) ?? {routes: [{name: first}]},
   };
 }
 
 export const LINKS = {
   guest: linksOf('Welcome', GUEST_PATHS),
   onboarding: linksOf('NameStep', ONBOARDING_PATHS),
-  member: linksOf('Tabs', MEMBER_PATHS, isWayIn),
+  member: linksOf('Tabs', MEMBER_PATHS, {NotFound: '*'}),
 };

@@ -1,15 +1,24 @@
 import type {InitialState} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import type {Area} from '@/utils/Doorway/Doorway';
-import {LAUNCH_PATH} from './launchPath';
+import {launchLink} from './launchLink';
 import {LINKS} from './links';
+
+const JOURNAL: InitialState = {routes: [{name: 'Tabs', state: {routes: [{name: 'Journal'}]}}]};
+
+function stateOfLaunchLink(): InitialState | undefined {
+  const path = launchLink.read();
+  return path ? LINKS.member.getStateFromPath?.(path, LINKS.member.config) : undefined;
+}
 
 /** Where a member's screens open: at the Journal after onboarding, and otherwise, once, at the link that opened the app. */
 export function useOpeningState(area: Area): InitialState | undefined {
-  const [seen, setSeen] = useState({area, path: LAUNCH_PATH});
+  const [seen, setSeen] = useState(() => ({area, state: stateOfLaunchLink()}));
+  useEffect(() => launchLink.keep(null), [area]);
   if (seen.area !== area) {
-    const waiting = seen.area === 'member' || seen.area === 'onboarding' ? null : seen.path;
-    setSeen({area, path: seen.area === 'onboarding' && area === 'member' ? '/journal' : waiting});
+    const {state} = seen;
+    const afterLeaving = {guest: state, checking: state, onboarding: area === 'member' ? JOURNAL : undefined, member: undefined};
+    setSeen({area, state: afterLeaving[seen.area]});
   }
-  return area === 'member' && seen.path ? LINKS.member.getStateFromPath?.(seen.path, LINKS.member.config) : undefined;
+  return area === 'member' ? seen.state : undefined;
 }

@@ -15,12 +15,15 @@ export type StackParams = {
   SignUp: undefined;
   NameStep: undefined;
   PhotoStep: undefined;
+  HomeStep: undefined;
   NotFound: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Entry: {id: string};
   Profile: {id: string};
   FindPeople: undefined;
   Settings: undefined;
+  NameAndPhoto: undefined;
+  HomeSetting: undefined;
   Tracking: {type: GpsType};
   Summary: undefined;
   Gym: undefined;

@@ -1,4 +1,5 @@
-import {type FC, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {type FC, useCallback, useState} from 'react';
 import {Icon} from '@/components/blocks/Icon/Icon';
 import {Tappable} from '@/components/blocks/Tappable/Tappable';
 import {AddMenu} from './components/AddMenu';
@@ -6,6 +7,8 @@ import {AddMenu} from './components/AddMenu';
 /** The + button and its menu; its parent places it. */
 export const AddButton: FC = () => {
   const [isOpen, setIsOpen] = useState(false);
+  // The browser's Back can change the tab under the menu.
+  useFocusEffect(useCallback(() => () => setIsOpen(false), []));
   return (
     <>
       <Tappable aria-label="New entry" onPress={() => setIsOpen(true)} className="h-56 w-56 items-center rounded-full bg-accent shadow-card">

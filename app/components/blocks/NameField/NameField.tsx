@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {TextField} from '@/components/blocks/TextField/TextField';
 
-type NameFieldProps = {value: string; error?: string; autoFocus?: boolean; onChange: (name: string) => void; onSubmit: () => void};
+type NameFieldProps = {value: string; error?: string; onChange: (name: string) => void; onSubmit: () => void};
 
 export const NameField: FC<NameFieldProps> = ({onChange, onSubmit, ...input}) => (
   <TextField

@@ -1,24 +1,19 @@
-import {getDefaultStore, useAtom} from 'jotai';
+import {getDefaultStore, useAtomValue} from 'jotai';
 import type {FC} from 'react';
 import {FilledButton} from '@/components/blocks/FilledButton/FilledButton';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {TextButton} from '@/components/blocks/TextButton/TextButton';
 import {Typography} from '@/components/blocks/Typography/Typography';
-import {openQuestionAtom} from '@/utils/askToConfirm/openQuestion';
+import {answerOpenQuestion, openQuestionAtom} from '@/utils/askToConfirm/openQuestion';
 
 export const QuestionSheet: FC = () => {
-  const [question, setQuestion] = useAtom(openQuestionAtom, {store: getDefaultStore()});
+  const question = useAtomValue(openQuestionAtom, {store: getDefaultStore()});
   if (!question) return null;
-
-  const answer = (isConfirmed: boolean): void => {
-    setQuestion(null);
-    question.answer(isConfirmed);
-  };
   return (
-    <Sheet title={question.title} onClose={() => answer(false)}>
+    <Sheet title={question.title} onClose={() => answerOpenQuestion(false)}>
       {question.message !== undefined && <Typography className="pb-xs">{question.message}</Typography>}
-      <FilledButton label={question.confirmLabel} onPress={() => answer(true)} />
-      <TextButton label={question.cancelLabel ?? 'Cancel'} onPress={() => answer(false)} />
+      <FilledButton label={question.confirmLabel} onPress={() => answerOpenQuestion(true)} />
+      <TextButton label={question.cancelLabel ?? 'Cancel'} onPress={() => answerOpenQuestion(false)} />
     </Sheet>
   );
 };

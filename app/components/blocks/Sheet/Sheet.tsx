@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {classNames} from '@/utils/classNames';
+import {UNFOCUSABLE, useFocusReturn} from './utils/sheetFocus';
 
 type SheetProps = PropsWithChildren<{
   title: string;
@@ -20,6 +21,7 @@ const RISE_PX = 80;
 /** Open while mounted. A tap outside, Escape and Android's Back all close it. */
 export const Sheet: FC<SheetProps> = ({title, onClose, holdsList, isScreen, children}) => {
   const insets = useSafeAreaInsets();
+  useFocusReturn();
   const minHeight = insets.top + 20;
   // Modal's own slide would move the scrim too, and on the web ignores Escape until it ends.
   const drop = useSharedValue(RISE_PX);
@@ -29,7 +31,7 @@ export const Sheet: FC<SheetProps> = ({title, onClose, holdsList, isScreen, chil
   const panel = (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
       <Animated.View style={rising}>
-        <Pressable testID="sheet-backdrop" accessible={false} tabIndex={-1} onPress={onClose} className="grow" style={{minHeight}} />
+        <Pressable testID="sheet-backdrop" accessible={false} {...UNFOCUSABLE} onPress={onClose} className="grow" style={{minHeight}} />
         <View className={classNames('w-full max-w-column shrink self-center rounded-t-card bg-card', holdsList && 'h-[70%]')}>
           <View className="flex-row items-center pt-xs pr-xs pl-m">
             <Typography role="heading" variant="heading" className="flex-1">{title}</Typography>

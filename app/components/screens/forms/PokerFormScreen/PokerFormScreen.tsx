@@ -50,6 +50,7 @@ export const PokerFormScreen: FC = () => {
           value={values.amount}
           error={fieldErrors.amount}
           onChangeText={(amount) => change({amount})}
+          onEnter={form.save}
         />
       </RowGroup>
     </EntryForm>

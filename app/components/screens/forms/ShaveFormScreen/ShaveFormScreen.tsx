@@ -19,7 +19,14 @@ export const ShaveFormScreen: FC = () => {
         <FieldRow label="Guard size" isStacked error={fieldErrors.guard}>
           <ChoiceChips label="Guard size" options={GUARDS} value={values.guard} onChange={(guard) => change({guard})} />
         </FieldRow>
-        <TextField label="Area" placeholder="Beard, head…" value={values.area} error={fieldErrors.area} onChangeText={(area) => change({area})} />
+        <TextField
+          label="Area"
+          placeholder="Beard, head…"
+          value={values.area}
+          error={fieldErrors.area}
+          onChangeText={(area) => change({area})}
+          onEnter={form.save}
+        />
       </RowGroup>
     </EntryForm>
   );

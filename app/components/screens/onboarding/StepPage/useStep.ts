@@ -3,7 +3,7 @@ import {useAction} from '@/hooks/useAction';
 import {useAppServices} from '@/hooks/useAppServices';
 import {askToConfirm} from '@/utils/askToConfirm/askToConfirm';
 
-export const STEPS = ['NameStep', 'PhotoStep'] as const;
+export const STEPS = ['NameStep', 'PhotoStep', 'HomeStep'] as const;
 
 export type Step = {index: number} & Record<'next' | 'skip' | 'back', ReturnType<typeof useAction<[]>>>;
 

@@ -18,6 +18,7 @@ import {useAction} from '@/hooks/useAction';
 import {useAppServices} from '@/hooks/useAppServices';
 import {useDraft} from '@/hooks/useDraft';
 import {useHistory} from '@/hooks/useHistory';
+import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {useReturnToJournal} from '@/hooks/useReturnToJournal';
 import {useUnits} from '@/hooks/useUnits';
 import type {ScreenProps} from '@/types/navigation';
@@ -32,9 +33,11 @@ export const ConvertRouteScreen: FC<ScreenProps<'ConvertRoute'>> = ({navigation,
   const route = savedRoutes.find(({id}) => id === params.routeId);
   const [entryId] = useState(() => randomUUID());
   const {values, change} = useDraft({type: 'walk', minutes: '', startedAt: new Date()});
+  const allowLeaving = useLeaveGuard(values.minutes !== '');
 
   const {run, isBusy, fieldErrors, failure} = useAction(async (source: NonNullable<typeof route>) => {
     await logbook.saveEntry(convertRoute(entryId, source, conversionSchema.parse(values)));
+    allowLeaving();
     returnToJournal();
   });
 
@@ -54,6 +57,7 @@ export const ConvertRouteScreen: FC<ScreenProps<'ConvertRoute'>> = ({navigation,
               value={values.minutes}
               error={fieldErrors.minutes}
               onChangeText={(minutes) => change({minutes})}
+              onEnter={() => run(route)}
             />
             <FieldRow label="Started" error={fieldErrors.startedAt}>
               <DateTimeInput label="Date and time" value={values.startedAt} onChange={(startedAt) => change({startedAt})} />

@@ -32,6 +32,7 @@ export const SetForm: FC<SetFormProps> = ({initial, action, onSubmit}) => {
             value={values.weightKg}
             error={fieldErrors.weightKg}
             onChangeText={(weightKg) => change({weightKg})}
+            onEnter={run}
           />
         </View>
         <View className="flex-1">
@@ -42,6 +43,7 @@ export const SetForm: FC<SetFormProps> = ({initial, action, onSubmit}) => {
             value={values.reps}
             error={fieldErrors.reps}
             onChangeText={(reps) => change({reps})}
+            onEnter={run}
           />
         </View>
       </View>

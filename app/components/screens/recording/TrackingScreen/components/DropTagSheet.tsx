@@ -10,12 +10,15 @@ import {TextButton} from '@/components/blocks/TextButton/TextButton';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {useAction} from '@/hooks/useAction';
 import {useAppServices} from '@/hooks/useAppServices';
+import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {askToConfirm} from '@/utils/askToConfirm/askToConfirm';
 
 export const DropTagSheet: FC<{place: Position; onClose: () => void}> = ({place, onClose}) => {
   const {photos, recorder} = useAppServices();
   const [label, setLabel] = useState('');
   const [photoUrl, setPhotoUrl] = useState<string>();
+  const isBlank = !label.trim() && !photoUrl;
+  useLeaveGuard(!isBlank);
 
   const pick = useAction(async () => setPhotoUrl((await photos.pick())[0]?.url));
   const add = useAction(async () => {
@@ -23,7 +26,6 @@ export const DropTagSheet: FC<{place: Position; onClose: () => void}> = ({place,
     onClose();
   });
   const leave = async (): Promise<void> => {
-    const isBlank = !label.trim() && !photoUrl;
     if (isBlank || await askToConfirm({title: 'Discard this tag?', confirmLabel: 'Discard', cancelLabel: 'Keep editing'})) onClose();
   };
 
@@ -37,6 +39,7 @@ export const DropTagSheet: FC<{place: Position; onClose: () => void}> = ({place,
         onChangeText={setLabel}
         maxLength={LIMITS.tagLabelLength}
         returnKeyType="done"
+        onEnter={add.run}
         error={add.fieldErrors.label}
       />
       {photoUrl ? (

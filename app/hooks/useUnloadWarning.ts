@@ -1,0 +1,2 @@
+/** A phone has no page to close. */
+export const useUnloadWarning: (shouldWarn: boolean) => void = () => undefined;

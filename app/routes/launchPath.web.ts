@@ -1,1 +1,0 @@
-export const LAUNCH_PATH: string | null = location.pathname + location.search;
