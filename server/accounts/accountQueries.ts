@@ -1,6 +1,6 @@
 import {mediaIdOf} from '@journal/core/media/mediaUrl';
 import type {Account, AccountEdit} from '@journal/core/members/memberSchemas';
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import type {Stores} from '../context';
 import type {Database} from '../db/database';
 import {members} from '../db/schema/members';
@@ -44,6 +44,8 @@ export async function editAccount({db, files}: Stores, memberId: string, {home, 
 
 /** The files go before the commit: once the member is gone, nobody could retry and no sweep would find them. */
 export const deleteAccount = ({db, files}: Stores, memberId: string): Promise<void> => withMemberLocked(db, memberId, async (tx) => {
+  // Deletions take turns: two members who follow each other would lock those rows in opposite orders.
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('delete an account'))`);
   await tx.delete(members).where(eq(members.id, memberId));
   await files.removeOwner(memberId);
 });

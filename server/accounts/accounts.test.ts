@@ -1,8 +1,10 @@
 import {accountSchema} from '@journal/core/members/memberSchemas';
-import {eq, sql} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
 import {members, sessions} from '../db/schema/members';
-import {callerAt, entryOf, gymOf, picturesIn, pokerOf, routeOf, shaveOf, tagOf, walkOf} from '../testing/fixtures';
+import {callerAt, picturesIn, shaveOf} from '../testing/fixtures';
+import {furnish} from '../testing/furnish';
+import {rowsByTable} from '../testing/rowsByTable';
 import {serverForTests} from '../testing/serverForTests';
 
 const {url, db, mediaDir, join, asNobody} = await serverForTests();
@@ -69,23 +71,31 @@ describe('the account', () => {
     expect([(await call('GET', first)).status, (await call('GET', second)).status]).toEqual([404, 200]);
   });
 
-  test('deleting it leaves no row and no file, and its token is dead', async () => {
-    async function rowCounts() {
-      const {rows} = await db.execute(sql`select tablename from pg_tables where schemaname = 'public' order by 1`);
-      return Promise.all(rows.map(async ({tablename}) => [tablename, await db.$count(sql`${sql.identifier(tablename)}`)]));
+  test('deleting it leaves no row and no file, its token is dead, and the counts of others are right', async () => {
+    const friend = await join();
+    const friendsEntry = `/entries/${(await friend.call('POST', '/entries', shaveOf({isPublic: true}))).body.id}`;
+    const before = {rows: await rowsByTable(db), files: await picturesIn(mediaDir)};
+    const member = await join();
+    const {publicWalk} = await furnish(member);
+    await member.call('DELETE', `/entries/${crypto.randomUUID()}`);
+    for (const [one, other, entry] of [[member, friend, friendsEntry], [friend, member, `/entries/${publicWalk.id}`]]) {
+      await one.call('PUT', `/follows/${other.id}`);
+      await one.call('PUT', `${entry}/reaction`, {kind: 'bone'});
     }
-    const before = {rows: await rowCounts(), files: await picturesIn(mediaDir)};
-    const {call, upload} = await join();
-    const photo = (await upload()).body;
-    await upload();
-    for (const entry of [walkOf({tags: [tagOf({photoUrl: photo.url})]}), entryOf('photo', {photos: [photo]}), gymOf(), shaveOf(), pokerOf()]) {
-      expect((await call('POST', '/entries', entry)).status).toBe(200);
-    }
-    await call('POST', '/saved-routes', routeOf());
-    await call('DELETE', `/entries/${crypto.randomUUID()}`);
+    // A new table fails here, until the member is given a row in it. The one exception belongs to nobody.
+    const untouched = Object.entries(await rowsByTable(db)).filter(([table, rows]) => rows.length === before.rows[table].length);
+    expect(untouched.map(([table]) => table)).toEqual(['spent_nonces']);
 
-    expect((await call('DELETE', '/me')).status).toBe(204);
-    expect({rows: await rowCounts(), files: await picturesIn(mediaDir)}).toEqual(before);
-    expect((await call('GET', '/me')).status).toBe(401);
+    expect((await member.call('DELETE', '/me')).status).toBe(204);
+    expect({rows: await rowsByTable(db), files: await picturesIn(mediaDir)}).toEqual(before);
+    expect((await member.call('GET', '/me')).status).toBe(401);
+    expect((await friend.call('GET', `/members/${friend.id}`)).body).toMatchObject({followerCount: 0, followingCount: 0});
+    expect((await friend.call('GET', `${friendsEntry}/reactions`)).body.counts.bone).toBe(0);
+  });
+
+  test('members who follow each other can all leave at once', async () => {
+    const circle = await Promise.all([1, 2, 3, 4, 5, 6].map(join));
+    for (const one of circle) await Promise.all(circle.map((other) => one.call('PUT', `/follows/${other.id}`)));
+    expect(await Promise.all(circle.map(async ({call}) => (await call('DELETE', '/me')).status))).toEqual(Array(6).fill(204));
   });
 });
