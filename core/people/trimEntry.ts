@@ -8,13 +8,16 @@ import {alongEdge, hiddenZonesOf, isInView, spansInView, type Zone} from './hidd
 function trimLine(line: readonly string[], zones: readonly Zone[]): string[] {
   const parts: Position[][] = [];
   for (const vertices of decodeLine(line)) {
-    for (let index = 1; index < vertices.length; index++) {
-      const [from, to] = [vertices[index - 1]!, vertices[index]!];
+    // How far the last part has come, counted in edges.
+    let reached = -1;
+    vertices.slice(1).forEach((to, edge) => {
+      const from = vertices[edge]!;
       for (const [first, last] of spansInView(zones, from, to)) {
-        if (index === 1 || first > 0 || parts.length === 0) parts.push([alongEdge(from, to, first)]);
+        if (edge + first !== reached) parts.push([alongEdge(from, to, first)]);
         parts[parts.length - 1]!.push(alongEdge(from, to, last));
+        reached = edge + last;
       }
-    }
+    });
   }
   return parts.map((part) => polyline.encode(part.map(({lat, lng}) => [lat, lng])));
 }

@@ -20,9 +20,11 @@ async function openEmptyDatabase() {
   return {db, close: () => close().then(drop)};
 }
 
+type Options = Partial<ServerContext> & {port?: number; openDatabase?: typeof openEmptyDatabase};
+
 /** The real server on an empty database (in memory unless TEST_DATABASE_URL is set), with the fault switch and no limit on sign-ups. */
-export async function startTestServer({port = 0, ...overrides}: Partial<ServerContext> & {port?: number} = {}) {
-  const {db, close} = await openEmptyDatabase();
+export async function startTestServer({port = 0, openDatabase = openEmptyDatabase, ...overrides}: Options = {}) {
+  const {db, close} = await openDatabase();
   const mediaDir = await mkdtemp(join(tmpdir(), 'journal-media-'));
   const files = new MediaFiles(mediaDir);
   await preparePeople({db, files});
