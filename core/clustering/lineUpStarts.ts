@@ -1,7 +1,7 @@
 import {type EntryType, GPS_TYPES} from '../entries/entryKinds';
 import {NONE, type Spots} from './gatherSpots';
 import type {Layout} from './layOutTree';
-import type {Pin, Start} from './pinTypes';
+import type {Start} from './pinTypes';
 
 /** The starts in an order where every pin, at every zoom, is one unbroken run that begins with its lead. */
 export type LineUp = {

@@ -5,8 +5,11 @@ import type {Pin} from './pinTypes';
 
 const ONE_OF = Object.fromEntries(ENTRY_TYPES.map((type) => [type, Object.freeze({[type]: 1})]));
 
-/** Gives the pin that a node is at a merge radius. It is one function, as calls are a large part of a query on Hermes. */
-export function pinReader({gaps, branchEnds, runStarts, runEnds}: PinTree, {starts, ids, degrees, types, tallies}: LineUp): (node: number, radius: number) => Pin {
+/** Gives the pin that a node is at a merge radius. */
+type PinReader = (node: number, radius: number) => Pin;
+
+/** The reader is one function, as calls are a large part of a query on Hermes. */
+export function pinReader({gaps, branchEnds, runStarts, runEnds}: PinTree, {starts, ids, degrees, types, tallies}: LineUp): PinReader {
   const columns = types.length;
   const spelledOut = GPS_TYPES.length;
   return (node, radius) => {
