@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import {useAppServices} from './useAppServices';
 
 const HEARTBEAT_MS = 10_000;
@@ -15,9 +15,12 @@ export function useRecorderUpkeep(): void {
     if (isInFront()) wake();
     const timer = setInterval(() => isInFront() && void beat(), HEARTBEAT_MS);
     const subscription = AppState.addEventListener('change', (state) => state === 'active' ? wake() : void beat());
+    // Location can be switched on from Android's shade, which is no change of state. Updates started without it stay dead.
+    const focus = Platform.OS === 'android' ? AppState.addEventListener('focus', wake) : undefined;
     return () => {
       clearInterval(timer);
       subscription.remove();
+      focus?.remove();
     };
   }, [recorder, recordingFeed, locator]);
 }

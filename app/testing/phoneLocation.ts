@@ -11,7 +11,8 @@ const fresh = () => ({
   prompts: [] as string[],
   /** A task stays registered when the app is killed, though it may deliver nothing more. */
   task: null as {name: string; options: unknown; isDelivering: boolean} | null,
-  watchers: new Set<(location: unknown) => void>(),
+  /** Each watcher, with its error handler. */
+  watchers: new Map<(location: unknown) => void, () => void>(),
   lastLocation: null as unknown,
 });
 
@@ -25,7 +26,7 @@ export const phoneLocation = {
   async move(fixes) {
     const locations = fixes.map(({lat, lng, t, accuracyM}) => ({timestamp: t, coords: {latitude: lat, longitude: lng, accuracy: accuracyM}}));
     phoneLocation.lastLocation = locations.at(-1);
-    for (const watcher of phoneLocation.watchers) watcher(phoneLocation.lastLocation);
+    for (const watcher of phoneLocation.watchers.keys()) watcher(phoneLocation.lastLocation);
     if (phoneLocation.task?.isDelivering) await executors.get(phoneLocation.task.name)({data: {locations}, error: null});
   },
 };
@@ -73,15 +74,16 @@ export const locationStandIn = {
     if (!phoneLocation.lastLocation) throw new Error('Current location is unavailable');
     return phoneLocation.lastLocation;
   },
-  async watchPositionAsync(_options, watcher) {
+  async watchPositionAsync(_options, watcher, onError) {
     requireAccess();
-    phoneLocation.watchers.add(watcher);
+    phoneLocation.watchers.set(watcher, onError);
     if (phoneLocation.lastLocation) watcher(phoneLocation.lastLocation);
     return {remove: () => phoneLocation.watchers.delete(watcher)};
   },
   async startLocationUpdatesAsync(name, options) {
-    requireAccess();
-    phoneLocation.task = {name, options, isDelivering: true};
+    // With location services off, Android registers the task and starts nothing.
+    if (Platform.OS === 'ios' || phoneLocation.areServicesOn) requireAccess();
+    phoneLocation.task = {name, options, isDelivering: phoneLocation.areServicesOn};
   },
   hasStartedLocationUpdatesAsync: async (name) => phoneLocation.task?.name === name,
   async stopLocationUpdatesAsync(name) {

@@ -4,7 +4,7 @@ export const scheduledNotices = new Map();
 export const notificationsStandIn = {
   SchedulableTriggerInputTypes: {DATE: 'date'},
   setNotificationHandler: () => undefined,
-  requestPermissionsAsync: async () => ({granted: true}),
+  requestPermissionsAsync: jest.fn(async () => ({granted: true})),
   scheduleNotificationAsync: async ({identifier, content, trigger}) => void scheduledNotices.set(identifier, {...content, at: trigger.date}),
   cancelScheduledNotificationAsync: async (identifier) => void scheduledNotices.delete(identifier),
 };

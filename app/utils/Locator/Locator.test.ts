@@ -1,5 +1,7 @@
 import {DOOR, fixAt} from '@journal/core/tracking/testing/fixesNorth';
+import {requestPermissionsAsync} from 'expo-notifications';
 import {createStore} from 'jotai/vanilla';
+import {Linking, Platform} from 'react-native';
 import {phoneLocation} from '@/testing/phoneLocation';
 import {locationDevice} from './locationDevice';
 import {Locator} from './Locator';
@@ -43,4 +45,31 @@ test('recording asks for updates that never pause by themselves', async () => {
   phoneLocation.foreground = 'granted';
   await locationDevice.startUpdates();
   expect(phoneLocation.task.options).toMatchObject({pausesUpdatesAutomatically: false, foregroundService: expect.anything()});
+});
+
+test('a watch that an error ended starts again at the next refresh', async () => {
+  const unwatch = store.sub(locator.positionAtom, () => undefined);
+  await locator.requestAccess();
+  for (const [watcher, onError] of phoneLocation.watchers) {
+    phoneLocation.watchers.delete(watcher);
+    onError();
+  }
+  await locator.refreshAccess();
+  expect(phoneLocation.watchers.size).toBe(1);
+  unwatch();
+});
+
+test("the first recording asks to show Android's notification, and later ones ask nothing", async () => {
+  phoneLocation.foreground = 'granted';
+  await locationDevice.askBackgroundAccess();
+  await locationDevice.askBackgroundAccess();
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(Platform.select({ios: 0, android: 1}));
+  expect(phoneLocation.prompts).toEqual(['background']);
+});
+
+test("with location services off, Android's settings open at their switch", async () => {
+  phoneLocation.areServicesOn = false;
+  await locationDevice.openSettings();
+  expect(Linking.sendIntent.mock.calls).toEqual(Platform.select({ios: [], android: [['android.settings.LOCATION_SOURCE_SETTINGS']]}));
+  expect(Linking.openSettings).toHaveBeenCalledTimes(Platform.select({ios: 1, android: 0}));
 });

@@ -65,12 +65,16 @@ export class Locator {
   private alignWatch(): Promise<void> {
     return this.inTurn(async () => {
       if (this.isWanted && isAllowed(this.store.get(this.accessAtom))) {
-        // A watch that cannot start only leaves the position unknown, and the next refresh tries again.
-        this.endWatch ??= await this.device.watch((fix) => this.publish(fix)).catch(() => null);
+        // A watch that cannot start, or ends, only leaves the position unknown, and the next refresh tries again.
+        this.endWatch ??= await this.device.watch((fix) => this.publish(fix), this.dropWatch).catch(() => null);
       } else {
-        this.endWatch?.();
-        this.endWatch = null;
+        this.dropWatch();
       }
     });
   }
+
+  private readonly dropWatch = (): void => {
+    this.endWatch?.();
+    this.endWatch = null;
+  };
 }

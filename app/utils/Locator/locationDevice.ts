@@ -1,6 +1,7 @@
 import * as Location from 'expo-location';
 import {defineTask} from 'expo-task-manager';
-import {Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
+import {localNotifier} from '@/utils/Notifier/localNotifier';
 import type {FixListener, LocationAccess, LocationDevice} from './types/LocationDevice';
 import {toFix} from './utils/toFix';
 
@@ -35,13 +36,20 @@ export const locationDevice: LocationDevice = {
   askAccess: async () => accessOf(await Location.requestForegroundPermissionsAsync()),
   async askBackgroundAccess() {
     const {status} = await Location.getBackgroundPermissionsAsync();
-    if (status === Location.PermissionStatus.UNDETERMINED) await Location.requestBackgroundPermissionsAsync();
+    if (status !== Location.PermissionStatus.UNDETERMINED) return;
+    // Without this, Android 13 and later hide the notification that says a recording is running.
+    if (Platform.OS === 'android') await localNotifier.requestPermission();
+    await Location.requestBackgroundPermissionsAsync();
   },
-  openSettings: () => Linking.openSettings(),
+  async openSettings() {
+    // The app's own page has no switch for location services, and iOS lets an app open no other.
+    const needsSwitch = Platform.OS === 'android' && !await Location.hasServicesEnabledAsync();
+    await (needsSwitch ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS') : Linking.openSettings());
+  },
   locate: async () => toFix(await Location.getCurrentPositionAsync({accuracy: Location.Accuracy.High})),
-  async watch(onFix) {
+  async watch(onFix, onEnd) {
     const options = {accuracy: Location.Accuracy.High, distanceInterval: 5, mayShowUserSettingsDialog: false};
-    const subscription = await Location.watchPositionAsync(options, (location) => onFix(toFix(location)));
+    const subscription = await Location.watchPositionAsync(options, (location) => onFix(toFix(location)), onEnd);
     return () => subscription.remove();
   },
   startUpdates: () => Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS),

@@ -1,7 +1,7 @@
 import {fixAt} from '@journal/core/tracking/testing/fixesNorth';
 import {uploadedEntries} from '@journal/server/testing/testApi';
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {AppState, Linking} from 'react-native';
+import {AppState, Linking, Platform} from 'react-native';
 import {captureRef} from 'react-native-view-shot';
 import {answerAlert} from '@/testing/answerAlert';
 import {fill, killApp, launchApp, launchSignedIn, openTab, SERVER_URL, tap, toggle} from '@/testing/launchApp';
@@ -105,6 +105,19 @@ test('it records without background permission, and says when nothing is being r
   await act(() => walk(100));
   await screen.findByText('Recording');
   expect(screen.getByText('100 m')).toBeOnTheScreen();
+});
+
+test('recording goes on when location is switched back on without leaving the app', async () => {
+  await record('Walk', 100);
+  phoneLocation.areServicesOn = false;
+  await comeToFront();
+  await screen.findByText('Location is off');
+
+  phoneLocation.areServicesOn = true;
+  const panelClosing = Platform.select({ios: 'change', android: 'focus'});
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([type, listener]) => type === panelClosing && listener('active')));
+  await screen.findByText('Recording');
+  expect(phoneLocation.task.isDelivering).toBe(true);
 });
 
 test('a short outing asks whether to discard, and can be kept', async () => {

@@ -16,7 +16,8 @@ export type LocationDevice = {
   openSettings: (() => Promise<void>) | null;
   locate: () => Promise<Fix>;
   /** While the app is in front. Resolves with the call that ends it. */
-  watch: (onFix: (fix: Fix) => void) => Promise<() => void>;
+  /** On iOS an error ends the watch for good, and calls `onEnd`. */
+  watch: (onFix: (fix: Fix) => void, onEnd: () => void) => Promise<() => void>;
   /** Starts the updates that feed a recording, or starts them afresh. */
   startUpdates: () => Promise<void>;
   stopUpdates: () => Promise<void>;
