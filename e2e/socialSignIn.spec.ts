@@ -21,7 +21,7 @@ for (const provider of ['Google', 'Apple']) {
     await popup.getByLabel('E-mail').fill(`${randomUUID()}@example.com`);
     await popup.getByLabel('Name').fill('Zoë <Lee>');
     await Promise.all([popup.waitForEvent('close'), popup.getByRole('button', {name: 'Continue'}).click({noWaitAfter: true})]);
-    await page.getByRole('tab', {name: 'Journal'}).waitFor();
+    await expect(page.getByRole('textbox', {name: 'Display name'})).toHaveValue('Zoë <Lee>');
   });
 }
 

@@ -1,4 +1,5 @@
-import {Pressable} from 'react-native';
+import {act} from '@testing-library/react-native';
+import {Linking, Platform, Pressable} from 'react-native';
 
 /** Who sits at the provider's page, and what the phone was asked to open. */
 export const phoneSignIn = {
@@ -21,6 +22,7 @@ export async function openAuthSessionAsync(url, returnUrl) {
     reply = await fetch(asked.redirect_uri, {method: 'POST', headers, body, redirect: 'manual'});
   }
   const location = reply.headers.get('location');
+  if (Platform.OS === 'android') act(() => Linking.addEventListener.mock.lastCall[1]({url: location}));
   return location?.startsWith(returnUrl) ? {type: 'success', url: location} : {type: 'cancel'};
 }
 
