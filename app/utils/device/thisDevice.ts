@@ -1,7 +1,7 @@
 import {randomUUID} from 'expo-crypto';
-import {openDatabaseAsync} from 'expo-sqlite';
 import {client} from '@/openapi-client/client.gen';
 import type {Device} from '@/types/Device';
+import {openDatabase} from './openDatabase';
 import {photoFiles} from './photoFiles';
 import {pickImages} from './pickImages';
 import {readServerUrl} from './readServerUrl';
@@ -16,7 +16,7 @@ export function thisDevice(): Device {
     serverUrl,
     client,
     transport: sendOverXhr,
-    openDatabase: () => openDatabaseAsync('journal.db'),
+    openDatabase: () => openDatabase('journal.db'),
     secrets,
     photoFiles,
     pickImages,

@@ -1,0 +1,3 @@
+import {openDatabaseAsync, type SQLiteDatabase} from 'expo-sqlite';
+
+export const openDatabase = (name: string): Promise<SQLiteDatabase> => openDatabaseAsync(name);
