@@ -3,7 +3,7 @@ import {toScreen} from '@journal/core/geo/mercator';
 import type {Position} from '@journal/core/geo/position';
 import {type FC, useEffect, useEffectEvent, useImperativeHandle, useRef, useState} from 'react';
 import {type LayoutChangeEvent, View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useReducedMotion} from '@/hooks/useReducedMotion';
 import useLatestCallback from 'use-latest-callback';
 import {MapEngine} from './components/MapEngine/MapEngine';
 import type {MapDot} from './types/MapDot';

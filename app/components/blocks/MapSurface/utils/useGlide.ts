@@ -1,7 +1,7 @@
 import {lngToX, wrapDx, xToLng} from '@journal/core/geo/mercator';
 import type {Position} from '@journal/core/geo/position';
 import {useEffectEvent, useLayoutEffect, useRef} from 'react';
-import {useReducedMotion} from 'react-native-reanimated';
+import {useReducedMotion} from '@/hooks/useReducedMotion';
 import type {MarkerProps} from '../types/MapEngineProps';
 
 export const GLIDE_MS = 250;
