@@ -1,6 +1,6 @@
 import {seedHistory} from '@journal/server/testing/testApi';
 import {expect, test} from './support/fixtures';
-import {signIn, tap} from './support/steps';
+import {fillSignIn, signIn, tap} from './support/steps';
 import {mapPins, restingView} from './support/webMap';
 
 const MAP_FILE = /WebMap-.*\.js$|\/map\//;
@@ -20,10 +20,7 @@ test('the map library and the world stay out of the first load until someone sig
   const fetched = [];
   page.on('response', async (response) => fetched.push({url: response.url(), body: await response.text().catch(() => '')}));
   const mapFiles = () => fetched.filter(({url, body}) => MAP_FILE.test(url) || body.includes('GPUInitializationError')).map(({url}) => url);
-  await page.goto('/');
-  await tap(page, 'Sign in');
-  await page.getByRole('textbox', {name: 'E-mail'}).fill(member.email);
-  await page.getByRole('textbox', {name: 'Password'}).fill(member.password);
+  await fillSignIn(page, member);
   expect(fetched.map(({url}) => url)).toContainEqual(expect.stringMatching(/index-.*\.js$/));
   expect(mapFiles()).toEqual([]);
 
