@@ -26,7 +26,7 @@ export default class MapView extends Component<Props> {
 
   componentDidMount() {
     nativeMaps.maps.push(this);
-    this.view = this.fit(this.props.initialRegion);
+    this.view = this.props.initialRegion ? this.fit(this.props.initialRegion) : this.aim(this.props.initialCamera);
     this.setState({isReady: true}, this.props.onMapReady);
   }
 
@@ -35,7 +35,20 @@ export default class MapView extends Component<Props> {
   }
 
   animateToRegion(region: Props, duration: number) {
-    this.view = this.fit(region);
+    this.moveTo(this.fit(region), duration);
+  }
+
+  setCamera(camera: Props) {
+    this.moveTo(this.aim(camera), 0);
+  }
+
+  animateCamera(camera: Props, {duration}: Props) {
+    if (!duration) throw new Error('The library would take half a second over this');
+    this.moveTo(this.aim(camera), duration);
+  }
+
+  moveTo(view: Viewport, duration: number) {
+    this.view = view;
     if (!isApple || duration === 0) this.emit('onRegionChange', false);
     if (!nativeMaps.dropsRestEvents) this.emit('onRegionChangeComplete', false);
   }
@@ -67,8 +80,14 @@ export default class MapView extends Component<Props> {
     return {northEast: corner(this.view.width, 0), southWest: corner(0, this.view.height)};
   }
 
+  private aim({center, zoom}: Props): Viewport {
+    if (isApple) throw new Error("Apple's camera has no zoom");
+    return {...this.view, lat: center.latitude, lng: center.longitude, zoom: Math.min(21, zoom)};
+  }
+
   /** The closest view that holds the whole region. */
   private fit({latitude, longitude, latitudeDelta, longitudeDelta}: Props): Viewport {
+    if (!isApple) throw new Error("Map size can't be 0: Google's map may not be laid out yet");
     const {width, height} = this.view;
     const pxPerDegree = Math.min(width / longitudeDelta, height * Math.cos(latitude * Math.PI / 180) / latitudeDelta);
     return {lat: latitude, lng: longitude, zoom: Math.min(21, Math.log2(pxPerDegree * 360 / 256)), width, height};

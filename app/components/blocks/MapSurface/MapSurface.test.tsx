@@ -106,7 +106,7 @@ describe('camera', () => {
 
   test('a move that the map missed while off screen is made when it is ready again', async () => {
     const {map, rests} = await show();
-    jest.spyOn(topMap(), 'animateToRegion').mockImplementationOnce(() => {});
+    jest.spyOn(topMap(), 'moveTo').mockImplementationOnce(() => {});
     act(() => map.moveTo(TARGET));
     act(() => topMap().props.onMapReady());
     await wait(2000);

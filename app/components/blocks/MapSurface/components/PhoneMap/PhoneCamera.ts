@@ -1,9 +1,10 @@
 import {toScreen} from '@journal/core/geo/mercator';
 import type {Region} from 'react-native-maps';
+import {Platform} from 'react-native';
 import type MapView from 'react-native-maps';
 import type {Camera} from '../../types/MapSurfaceProps';
 import type {ViewFeed} from '../../utils/ViewFeed';
-import {cameraOfBounds, cameraOfRegion, regionOf} from './regions';
+import {cameraOfBounds, cameraOfRegion, googleCameraOf, regionOf} from './regions';
 
 /** How long past a move's duration its last event may come. Apple takes its own time over an animation. */
 const GRACE_MS = 500;
@@ -35,7 +36,7 @@ export class PhoneCamera {
   attach(map: MapView): void {
     this.map = map;
     if (this.target) this.moveTo(this.target, 0);
-    else map.animateToRegion(regionOf(this.feed.view), 0);
+    else this.show(this.feed.view, 0);
   }
 
   moveTo(target: Camera, durationMs: number): void {
@@ -43,7 +44,7 @@ export class PhoneCamera {
     this.expectRest(target, durationMs);
     this.target = target;
     this.feed.report(this.feed.view, {isResting: false, isByMember: false});
-    this.map?.animateToRegion(regionOf({...this.feed.view, ...target}), durationMs);
+    this.show(target, durationMs);
   }
 
   readonly stop = (): void => {
@@ -51,6 +52,12 @@ export class PhoneCamera {
     this.check = undefined;
     this.target = undefined;
   };
+
+  private show(camera: Camera, duration: number): void {
+    if (Platform.OS === 'ios') this.map?.animateToRegion(regionOf({...this.feed.view, ...camera}), duration);
+    else if (duration === 0) this.map?.setCamera(googleCameraOf(camera));
+    else this.map?.animateCamera(googleCameraOf(camera), {duration});
+  }
 
   /** Asks the map where it is once it should have stopped, in case it never says. */
   private expectRest(likely: Camera, durationMs: number): void {

@@ -13,7 +13,7 @@ import {GOOGLE_STYLES} from './googleStyles';
 import {PhoneCamera} from './PhoneCamera';
 import {PhoneLines} from './PhoneLines';
 import {PhonePin} from './PhonePin';
-import {fromLatLng, regionOf} from './regions';
+import {fromLatLng, googleCameraOf, regionOf} from './regions';
 import {RippleOverlay} from './RippleOverlay';
 
 const IMAGE = {format: 'jpg', quality: 0.9} as const;
@@ -27,7 +27,7 @@ export const PhoneMap: FC<MapEngineProps> = ({ref, feed, mapStyle, ownPosition, 
   const map = useRef<MapView>(null);
   const echoUntil = useRef(0);
   const [camera] = useState(() => new PhoneCamera(feed));
-  const [initialRegion] = useState(() => regionOf(feed.view));
+  const [opening] = useState(() => isApple ? {initialRegion: regionOf(feed.view)} : {initialCamera: googleCameraOf(feed.view)});
   const [isReady, setReady] = useState(false);
   useEffect(() => camera.stop, [camera]);
 
@@ -56,7 +56,7 @@ export const PhoneMap: FC<MapEngineProps> = ({ref, feed, mapStyle, ownPosition, 
         ref={map}
         accessibilityLabel={props.label}
         style={StyleSheet.absoluteFill}
-        initialRegion={initialRegion}
+        {...opening}
         // The library counts Apple's zoom from a world twice as wide.
         maxZoomLevel={isApple ? MAX_ZOOM - 1 : MAX_ZOOM}
         customMapStyle={isApple ? undefined : GOOGLE_STYLES[mapStyle]}

@@ -1,7 +1,7 @@
 import {latToY, lngToX, type Viewport, worldWidthPx, xToLng, yToLat} from '@journal/core/geo/mercator';
 import type {Position} from '@journal/core/geo/position';
 import {Platform} from 'react-native';
-import type {BoundingBox, LatLng, Region} from 'react-native-maps';
+import type {BoundingBox, Camera as GoogleCamera, LatLng, Region} from 'react-native-maps';
 import type {Camera} from '../../types/MapSurfaceProps';
 
 const WIDEST_SPAN = 359;
@@ -10,11 +10,14 @@ export const toLatLng = ({lat, lng}: Position): LatLng => ({latitude: lat, longi
 
 export const fromLatLng = ({latitude, longitude}: LatLng): Position => ({lat: latitude, lng: xToLng(lngToX(longitude))});
 
-/** A thin strip across the view. Both maps fit a region whole, so its width alone sets the zoom, and they agree on its centre. */
+/** For Apple, whose camera has no zoom: a thin strip across the view. A region is fitted whole, so its width alone sets the zoom. */
 export function regionOf({lat, lng, zoom, width}: Viewport): Region {
   const longitudeDelta = Math.min(WIDEST_SPAN, 360 * width / worldWidthPx(zoom));
   return {latitude: yToLat(latToY(lat)), longitude: lng, latitudeDelta: longitudeDelta / 1000, longitudeDelta};
 }
+
+/** Never a region for Google: fitting one crashes a map that says it is ready before it is laid out. */
+export const googleCameraOf = ({lat, lng, zoom}: Camera): GoogleCamera => ({center: toLatLng({lat, lng}), zoom, heading: 0, pitch: 0});
 
 /** Across the date line a span comes as a negative number. A map that is not laid out reports none, and has no camera. */
 function cameraOf(centre: LatLng, span: number, width: number): Camera | undefined {
