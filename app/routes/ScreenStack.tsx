@@ -4,6 +4,7 @@ import {EntryScreen} from '@/components/screens/entry/EntryScreen/EntryScreen';
 import {SummaryScreen} from '@/components/screens/recording/SummaryScreen/SummaryScreen';
 import {TrackingScreen} from '@/components/screens/recording/TrackingScreen/TrackingScreen';
 import {ConvertRouteScreen} from '@/components/screens/savedRoutes/ConvertRouteScreen/ConvertRouteScreen';
+import {FavouritesScreen} from '@/components/screens/favourites/FavouritesScreen/FavouritesScreen';
 import {GymScreen} from '@/components/screens/gym/GymScreen/GymScreen';
 import {PhotoFormScreen} from '@/components/screens/forms/PhotoFormScreen/PhotoFormScreen';
 import {PokerFormScreen} from '@/components/screens/forms/PokerFormScreen/PokerFormScreen';
@@ -32,6 +33,7 @@ export const ScreenStack: FC = () => (
     <Stack.Screen name="ShaveForm" component={ShaveFormScreen} options={{title: 'Shave'}} />
     <Stack.Screen name="PokerForm" component={PokerFormScreen} options={{title: 'Poker hand'}} />
     <Stack.Screen name="Progress" component={ProgressScreen} options={{title: 'Gym progress'}} />
+    <Stack.Screen name="Favourites" component={FavouritesScreen} />
     <Stack.Screen name="SavedRoutes" component={SavedRoutesScreen} options={{title: 'Saved routes'}} />
     <Stack.Screen name="ConvertRoute" component={ConvertRouteScreen} options={{...OVERLAY, title: 'Convert route'}} />
     <Stack.Screen name="Settings" component={PreferencesScreen} />

@@ -25,6 +25,7 @@ const MEMBER_PATHS: Paths = {
   SavedRoutes: 'saved-routes',
   ConvertRoute: 'saved-routes/:routeId',
   Progress: 'progress',
+  Favourites: 'favourites',
 };
 
 const WAYS_IN: string[] = ['', ...Object.values(GUEST_PATHS), ...Object.values(ONBOARDING_PATHS)];

@@ -3,7 +3,7 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 export type TabParams = {
-  Map: {reveal?: string} | undefined;
+  Map: {reveal?: string; favourite?: string} | undefined;
   Journal: undefined;
   Feed: undefined;
 };
@@ -33,6 +33,7 @@ export type StackParams = {
   SavedRoutes: undefined;
   ConvertRoute: {routeId: string};
   Progress: undefined;
+  Favourites: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

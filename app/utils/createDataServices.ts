@@ -6,6 +6,7 @@ import {ApiGateway} from '@/utils/ApiGateway/ApiGateway';
 import {Bookmarks} from '@/utils/Bookmarks/Bookmarks';
 import {ChangeQueue} from '@/utils/ChangeQueue/ChangeQueue';
 import {Courier} from '@/utils/Courier/Courier';
+import {FavouriteShelf} from '@/utils/FavouriteShelf/FavouriteShelf';
 import {Gatekeeper} from '@/utils/Gatekeeper/Gatekeeper';
 import {History} from '@/utils/History/History';
 import {Logbook} from '@/utils/Logbook/Logbook';
@@ -26,6 +27,7 @@ export type DataServices = {
   outbox: Outbox;
   photos: PhotoVault;
   bookmarks: Bookmarks;
+  favourites: FavouriteShelf;
   /** The database is open, and the member and the queue are known. */
   ready: Promise<void>;
   /** Sends and fetches now, and resolves when that has succeeded or failed. */
@@ -87,5 +89,6 @@ export function createDataServices(device: Device): DataServices {
   }
 
   const logbook = new Logbook(outbox, tracks, gatekeeper);
-  return {store, db, api, queryClient, membership, history, logbook, outbox, photos, bookmarks, ready, sync, start, stop};
+  const favourites = new FavouriteShelf({gatekeeper, bookmarks, queryClient});
+  return {store, db, api, queryClient, membership, history, logbook, outbox, photos, bookmarks, favourites, ready, sync, start, stop};
 }

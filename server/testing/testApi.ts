@@ -38,6 +38,9 @@ export async function signUp(serverUrl: string, email?: string): Promise<TestMem
 export const editAccountOf = (serverUrl: string, {token}: TestMember, edit: object) =>
   post(`${serverUrl}/api/me`, edit, {method: 'PATCH', token});
 
+export const saveFavouriteOf = (serverUrl: string, {token}: TestMember, place: object) =>
+  post(`${serverUrl}/api/favourites`, place, {token});
+
 export const setFault = (serverUrl: string, fault: Fault) => post(`${serverUrl}/testing/faults`, fault);
 
 /** Also lets go of the calls that a slow fault is holding. */

@@ -8,6 +8,8 @@ import type {LocationAccess, LocationDevice} from './types/LocationDevice';
 
 const LOCATE_TIMEOUT_MS = 15_000;
 
+export const NOT_LOCATED = "Couldn't find you. Check that location is on and allowed";
+
 export const isAllowed = (access: LocationAccess | null): boolean => access === 'precise' || access === 'approximate';
 
 /** Location permission, and where the device is now. */

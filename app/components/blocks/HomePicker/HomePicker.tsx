@@ -5,11 +5,9 @@ import {Keyboard, View} from 'react-native';
 import {Card} from '@/components/blocks/Card/Card';
 import {ErrorText} from '@/components/blocks/ErrorText/ErrorText';
 import {PlaceSearch} from '@/components/blocks/PlaceSearch/PlaceSearch';
-import {TextButton} from '@/components/blocks/TextButton/TextButton';
 import {useAccount} from '@/hooks/useAccount';
 import {useAction} from '@/hooks/useAction';
 import {useAppServices} from '@/hooks/useAppServices';
-import {useLocate} from '@/hooks/useLocate';
 import {suggestCity} from '@/openapi-client/sdk.gen';
 import {CityQuestion} from './components/CityQuestion';
 import {HomePreview} from './components/HomePreview';
@@ -24,10 +22,10 @@ export const HomePicker: FC = () => {
   const [typed, setTyped] = useState('');
   const [suggestion, setSuggestion] = useState<Choice>();
 
-  const locating = useLocate(async (position) => {
+  const suggest = async (position: Position): Promise<void> => {
     const {data: city} = await suggestCity({query: position, throwOnError: true});
     setSuggestion({city, position});
-  });
+  };
   const saving = useAction(async ({city, position: {lat, lng}}: Choice) => {
     Keyboard.dismiss();
     await membership.edit({home: {lat, lng, cityId: city.id}});
@@ -37,15 +35,14 @@ export const HomePicker: FC = () => {
 
   return (
     <View className="gap-m">
-      <PlaceSearch label="Search for your city" typed={typed} onType={setTyped} onCityPress={(city) => saving.run({city, position: city})}>
-        <TextButton
-          icon="crosshairs-gps"
-          label={locating.isBusy ? 'Finding you…' : 'Use my position'}
-          disabled={locating.isBusy}
-          onPress={locating.run}
-        />
-        {locating.failure && <View className="pb-s"><ErrorText message={locating.failure} /></View>}
-      </PlaceSearch>
+      <PlaceSearch
+        label="Search for your city"
+        typed={typed}
+        onType={setTyped}
+        locateLabel="Use my position"
+        onLocated={suggest}
+        onCityPress={(city) => saving.run({city, position: city})}
+      />
       <ErrorText message={saving.failure} />
       <Card>
         <HomePreview position={suggestion?.position ?? home} />

@@ -6,13 +6,14 @@ import {View} from 'react-native';
 import {TextButton} from '@/components/blocks/TextButton/TextButton';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {getRankOptions} from '@/openapi-client/@tanstack/react-query.gen';
-import {RequestFailure} from '@/utils/ApiGateway/RequestFailure';
+import {isMissing} from '@/utils/ApiGateway/isMissing';
 
 export const RankLine: FC<{cityId: number | undefined}> = ({cityId}) => {
   const {data, error, refetch} = useQuery({...getRankOptions({query: {cityId}}), enabled: cityId !== undefined});
-  const hasNoCity = cityId === undefined || (error instanceof RequestFailure && error.status === 404);
 
-  if (hasNoCity) return <Typography className="text-muted">Choose your city to see your rank among its members.</Typography>;
+  if (cityId === undefined || isMissing(error)) {
+    return <Typography className="text-muted">Choose your city to see your rank among its members.</Typography>;
+  }
   if (data) {
     return (
       <Typography aria-live="polite" className="font-semibold">

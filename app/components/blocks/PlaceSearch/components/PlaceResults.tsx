@@ -3,9 +3,9 @@ import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import type {FC} from 'react';
 import {Notice} from '@/components/blocks/Notice/Notice';
 import {PlaceRow} from '@/components/blocks/PlaceRow/PlaceRow';
+import {RetryNotice} from '@/components/blocks/RetryNotice/RetryNotice';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Spinner} from '@/components/blocks/Spinner/Spinner';
-import {TextButton} from '@/components/blocks/TextButton/TextButton';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {useOwnPosition} from '@/hooks/useOwnPosition';
 import {searchPlacesOptions} from '@/openapi-client/@tanstack/react-query.gen';
@@ -23,15 +23,9 @@ const rounded = (degrees: number): number => Number(degrees.toFixed(4));
 export const PlaceResults: FC<PlaceResultsProps> = ({typed, onCityPress, onFavouritePress}) => {
   const position = useOwnPosition();
   const query = {q: typed.trim(), ...position && {lat: rounded(position.lat), lng: rounded(position.lng)}};
-  const {data, error, isFetching, refetch} = useQuery({...searchPlacesOptions({query}), placeholderData: keepPreviousData, gcTime: 0});
+  const {data, error, refetch} = useQuery({...searchPlacesOptions({query}), placeholderData: keepPreviousData, gcTime: 0});
 
-  if (error instanceof Error && !isFetching) {
-    return (
-      <Notice icon="cloud-off-outline" title="Couldn't search" message={error.message}>
-        <TextButton label="Retry" onPress={refetch} />
-      </Notice>
-    );
-  }
+  if (error) return <RetryNotice title="Couldn't search" error={error} onRetry={refetch} />;
   if (!data) return <Spinner label="Searching" />;
 
   const favourites = onFavouritePress ? data.favourites : [];

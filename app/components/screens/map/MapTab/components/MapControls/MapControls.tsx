@@ -1,4 +1,5 @@
 import type {Position} from '@journal/core/geo/position';
+import {useNavigation} from '@react-navigation/native';
 import {type FC, useState} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
@@ -6,6 +7,7 @@ import {useAccount} from '@/hooks/useAccount';
 import {useAppServices} from '@/hooks/useAppServices';
 import {useHistory} from '@/hooks/useHistory';
 import {classNames} from '@/utils/classNames';
+import {NOT_LOCATED} from '@/utils/Locator/Locator';
 import {FLOATING} from '../../utils/floating';
 import {GymPill} from '../GymPill/GymPill';
 import {LoadFailure} from '../LoadFailure/LoadFailure';
@@ -13,11 +15,10 @@ import {MapAlert} from '../MapAlert/MapAlert';
 
 type MapControlsProps = {onFitAll: () => void; onLocated: (position: Position) => void};
 
-const NOT_FOUND = "Couldn't find you. Check that location is on and allowed";
-
 /** Under the header: what needs attention on the left, the buttons on the right. */
 export const MapControls: FC<MapControlsProps> = ({onFitAll, onLocated}) => {
   const {membership, locator} = useAppServices();
+  const navigation = useNavigation();
   const {status} = useHistory();
   const isNight = useAccount().mapStyle === 'night';
   const [isPositionUnknown, setIsPositionUnknown] = useState(false);
@@ -33,7 +34,7 @@ export const MapControls: FC<MapControlsProps> = ({onFitAll, onLocated}) => {
       <View pointerEvents="box-none" className="flex-1 items-start gap-s">
         {status === 'failed' && <LoadFailure />}
         {isPositionUnknown && (
-          <MapAlert icon="crosshairs-off" message={NOT_FOUND} action="OK" onPress={() => setIsPositionUnknown(false)} />
+          <MapAlert icon="crosshairs-off" message={NOT_LOCATED} action="OK" onPress={() => setIsPositionUnknown(false)} />
         )}
         <GymPill />
       </View>
@@ -45,6 +46,7 @@ export const MapControls: FC<MapControlsProps> = ({onFitAll, onLocated}) => {
         />
         <IconButton icon="fit-to-screen-outline" label="Fit all" onPress={onFitAll} className="border-t border-line" />
         <IconButton icon="crosshairs-gps" label="Go to my position" onPress={locate} className="border-t border-line" />
+        <IconButton icon="star-outline" label="Favourites" onPress={() => navigation.navigate('Favourites')} className="border-t border-line" />
       </View>
     </View>
   );

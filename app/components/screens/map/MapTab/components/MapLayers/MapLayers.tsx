@@ -1,5 +1,5 @@
 import type {Chosen} from '@journal/core/mapView/choice';
-import type {FC} from 'react';
+import {type FC, useMemo} from 'react';
 import {MapSurface} from '@/components/blocks/MapSurface/MapSurface';
 import type {MapSurfaceProps} from '@/components/blocks/MapSurface/types/MapSurfaceProps';
 import {useAccount} from '@/hooks/useAccount';
@@ -9,6 +9,7 @@ import type {MapCamera} from '../../utils/useMapCamera';
 import type {IndexedContent} from '../../utils/useMapContent';
 import {useMarkers} from '../../utils/useMarkers';
 import type {SelectionActions} from '../../utils/useSelection';
+import {useFavouritePins} from './useFavouritePins';
 
 type MapLayersProps = Pick<MapSurfaceProps, 'initialCamera'> & {
   content: IndexedContent;
@@ -20,30 +21,39 @@ type MapLayersProps = Pick<MapSurfaceProps, 'initialCamera'> & {
 /** A location tick renders from here down, with the very same pins and lines. */
 const SurfaceWithPosition: FC<MapSurfaceProps> = (props) => <MapSurface {...props} ownPosition={useOwnPosition()} />;
 
-export const MapLayers: FC<MapLayersProps> = ({content, chosen, camera: {surfaceRef, follow}, actions, initialCamera}) => {
+export const MapLayers: FC<MapLayersProps> = ({content, chosen, camera, actions, initialCamera}) => {
+  const {surfaceRef, follow} = camera;
   const {mapStyle} = useAccount();
   const {markers, fan, pinOf, glideTo, showView} = useMarkers(content, chosen);
   const {lines, followView} = useLines(content, chosen, fan);
+  const favourites = useFavouritePins(camera, actions.clear);
+  const allMarkers = useMemo(() => [...favourites.markers, ...markers], [favourites.markers, markers]);
   return (
+<>
     <SurfaceWithPosition
       ref={surfaceRef}
       label="Map of your activities"
       initialCamera={initialCamera}
       mapStyle={mapStyle}
       lines={lines}
-      markers={markers}
+      markers={allMarkers}
       glideTo={glideTo}
       onViewChange={(change) => {
         follow(change);
         actions.followView(change);
         showView(change);
         followView(change);
+        favourites.followView(change);
       }}
       onMarkerPress={(markerId) => {
         const pin = pinOf(markerId);
         if (pin) actions.pressPin(pin);
+        else favourites.pressMarker(markerId);
       }}
       onPress={({position, view}) => actions.pressRoutes(content.routeIndex.routesAt(position, view.zoom, content.routeTypes))}
+      onLongPress={favourites.pressLong}
     />
+{favourites.sheet}
+</>
   );
 };
