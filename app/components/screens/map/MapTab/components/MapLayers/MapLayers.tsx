@@ -29,31 +29,31 @@ export const MapLayers: FC<MapLayersProps> = ({content, chosen, camera, actions,
   const favourites = useFavouritePins(camera, actions.clear);
   const allMarkers = useMemo(() => [...favourites.markers, ...markers], [favourites.markers, markers]);
   return (
-<>
-    <SurfaceWithPosition
-      ref={surfaceRef}
-      label="Map of your activities"
-      initialCamera={initialCamera}
-      mapStyle={mapStyle}
-      lines={lines}
-      markers={allMarkers}
-      glideTo={glideTo}
-      onViewChange={(change) => {
-        follow(change);
-        actions.followView(change);
-        showView(change);
-        followView(change);
-        favourites.followView(change);
-      }}
-      onMarkerPress={(markerId) => {
-        const pin = pinOf(markerId);
-        if (pin) actions.pressPin(pin);
-        else favourites.pressMarker(markerId);
-      }}
-      onPress={({position, view}) => actions.pressRoutes(content.routeIndex.routesAt(position, view.zoom, content.routeTypes))}
-      onLongPress={favourites.pressLong}
-    />
-{favourites.sheet}
-</>
+    <>
+      <SurfaceWithPosition
+        ref={surfaceRef}
+        label="Map of your activities"
+        initialCamera={initialCamera}
+        mapStyle={mapStyle}
+        lines={lines}
+        markers={allMarkers}
+        glideTo={glideTo}
+        onViewChange={(change) => {
+          follow(change);
+          actions.followView(change);
+          showView(change);
+          followView(change);
+          favourites.followView(change);
+        }}
+        onMarkerPress={(markerId) => {
+          const pin = pinOf(markerId);
+          if (pin) actions.pressPin(pin);
+          else favourites.pressMarker(markerId);
+        }}
+        onPress={({position, view}) => actions.pressRoutes(content.routeIndex.routesAt(position, view.zoom, content.routeTypes))}
+        onLongPress={favourites.pressLong}
+      />
+      {favourites.sheet}
+    </>
   );
 };
