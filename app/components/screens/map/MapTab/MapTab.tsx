@@ -1,7 +1,8 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
-import {type FC, useCallback} from 'react';
+import {type FC, useCallback, useEffect} from 'react';
 import {View} from 'react-native';
 import {AddButton} from '@/components/blocks/AddButton/AddButton';
+import {prepareMap} from '@/components/blocks/MapSurface/utils/prepareMap';
 import {Spinner} from '@/components/blocks/Spinner/Spinner';
 import {useHistory} from '@/hooks/useHistory';
 import type {TabParams} from '@/types/navigation';
@@ -14,6 +15,7 @@ export const MapTab: FC<BottomTabScreenProps<TabParams, 'Map'>> = ({navigation, 
   const {isComplete, status} = useHistory();
   const lastCamera = useLastCamera();
   const forgetReveal = useCallback(() => navigation.setParams({reveal: undefined}), [navigation]);
+  useEffect(prepareMap, []);
 
   return (
     <View className="flex-1 bg-page">

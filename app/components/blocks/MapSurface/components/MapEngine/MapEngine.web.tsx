@@ -3,19 +3,16 @@ import {type FC, useEffect, useState} from 'react';
 import {getConfigOptions} from '@/openapi-client/@tanstack/react-query.gen';
 import type {MapEngineProps} from '../../types/MapEngineProps';
 import {SketchMap} from '../SketchMap/SketchMap';
-import type {WebMapProps} from '../WebMap/WebMap';
+import {loadedWebMap, loadWebMap} from './loadWebMap';
 
-// Not React.lazy: Suspense holds back what has loaded for up to 300 ms after showing a fallback.
-let loaded: {WebMap: FC<WebMapProps>} | undefined;
-
-/** MapLibre is a chunk of its own, fetched when the first map is shown. */
 export const MapEngine: FC<MapEngineProps> = (props) => {
-  const [chunk, setChunk] = useState(loaded);
+  // Not React.lazy: Suspense holds back what has loaded for up to 300 ms after showing a fallback.
+  const [chunk, setChunk] = useState(loadedWebMap);
   const [failure, setFailure] = useState<string>();
   const basemapUrl = useQuery({...getConfigOptions(), staleTime: Infinity}).data?.basemapUrl ?? undefined;
 
   useEffect(() => {
-    import('../WebMap/WebMap').then((module) => setChunk(loaded = module), () => setFailure("Couldn't load the map. Showing routes only"));
+    loadWebMap().then(setChunk, () => setFailure("Couldn't load the map. Showing routes only"));
   }, []);
 
   if (failure) return <SketchMap {...props} reason={failure} />;

@@ -10,6 +10,7 @@ type WebDrawingProps = Pick<MapEngineProps, 'lines' | 'dots' | 'mapStyle'> & {ma
 /** Keeps the canvas in step with the props. Mount it once the map's style has loaded. */
 export const WebDrawing: FC<WebDrawingProps> = ({map, lines, dots, mapStyle, basemapUrl}) => {
   const drawn = useRef<Drawing>({lines: [], mapStyle});
+  const drawnDots = useRef<typeof dots>([]);
 
   useEffect(() => {
     markBusy(map);
@@ -25,6 +26,8 @@ export const WebDrawing: FC<WebDrawingProps> = ({map, lines, dots, mapStyle, bas
   }, [map, lines, mapStyle]);
 
   useEffect(() => {
+    if (dots.length + drawnDots.current.length === 0) return;
+    drawnDots.current = dots;
     map.getSource<GeoJSONSource>('dots')?.setData({
       type: 'FeatureCollection',
       features: dots.map(({position: {lat, lng}, fill, rim}) =>

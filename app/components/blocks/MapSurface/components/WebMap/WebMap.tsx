@@ -1,6 +1,7 @@
 import './webMap.css';
 import {GPUInitializationError, type MapLibreMap} from 'maplibre-gl';
 import {type CSSProperties, type FC, useCallback, useEffect, useImperativeHandle, useState} from 'react';
+import {flushSync} from 'react-dom';
 import useLatestCallback from 'use-latest-callback';
 import type {MapEngineProps} from '../../types/MapEngineProps';
 import {MAP_COLORS} from '../../utils/mapColors';
@@ -13,11 +14,14 @@ import {WebDrawing} from './WebDrawing';
 import {WebOwnPosition} from './WebOwnPosition';
 import {WebPin} from './WebPin';
 
+export {startMapLibre} from './createMap';
+
 export type WebMapProps = MapEngineProps & {basemapUrl: string | undefined; onUnsupported: () => void};
 
 export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, ownPosition, basemapUrl, ...props}) => {
   const [map, setMap] = useState<MapLibreMap>();
   const [isStyled, setStyled] = useState(false);
+  const [firstSize] = useState(size);
   const credits = basemapUrl ? '© OpenStreetMap contributors · GeoNames' : 'Natural Earth · GeoNames';
   const colors = MAP_COLORS[mapStyle];
 
@@ -26,7 +30,8 @@ export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, ownPosition,
       const opened = createMap(container, feed.view, props);
       watchCamera(opened, feed);
       watchPresses(opened, props);
-      opened.once('style.load', () => setStyled(true));
+      // At once, or the first frame is an empty one.
+      opened.once('style.load', () => flushSync(() => setStyled(true)));
       setMap(opened);
       return opened;
     } catch (error) {
@@ -41,8 +46,8 @@ export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, ownPosition,
   }, [open]);
 
   useEffect(() => {
-    map?.resize(BY_APP);
-  }, [map, size]);
+    if (size !== firstSize) map?.resize(BY_APP);
+  }, [map, size, firstSize]);
 
   useImperativeHandle(ref, () => map && {
     moveTo: (camera, duration) => map.easeTo({...toMapLibre(camera), duration}, BY_APP),

@@ -9,12 +9,16 @@ import {MAP_FILES} from './mapFiles';
 /** MapLibre's world is 512 wide at zoom 0, and ours 256. */
 const ZOOM_GAP = 1;
 const FOLDER = `${location.origin}/${MAP_FILES.folder}`;
+/** Enough for the widest glow. MapLibre's own 128 px puts most lines in several tiles, and draws them in each. */
+const LINE_OVERLAP_PX = 16;
 const NOTHING = {type: 'FeatureCollection' as const, features: []};
 
-setWorkerUrl(`${FOLDER}/${MAP_FILES.worker}`);
-// Keeps the worker between maps, so that a later one opens at once, and offline.
-prewarm();
-addProtocol('pmtiles', new Protocol().tile);
+export function startMapLibre(): void {
+  setWorkerUrl(`${FOLDER}/${MAP_FILES.worker}`);
+  // Keeps the worker between maps, so that a later one opens at once, and offline.
+  prewarm();
+  addProtocol('pmtiles', new Protocol().tile);
+}
 
 export const positionOf = (lngLat: LngLat): Position => ({lat: lngLat.lat, lng: lngLat.wrap().lng});
 
@@ -45,7 +49,7 @@ export function createMap(container: HTMLElement, camera: Camera, {label, isStil
       layers: [],
       sources: {
         world: {type: 'vector', tiles: [`${FOLDER}/${MAP_FILES.worldTiles}`], maxzoom: MAP_FILES.worldMaxZoom},
-        lines: {type: 'geojson', data: NOTHING, promoteId: 'id'},
+        lines: {type: 'geojson', data: NOTHING, promoteId: 'id', buffer: LINE_OVERLAP_PX},
         dots: {type: 'geojson', data: NOTHING},
       },
     },

@@ -3,7 +3,8 @@ import type {LayerSpecification, LineLayerSpecification} from 'maplibre-gl';
 import {DOT_RADIUS, DOT_RIM} from '../../types/MapDot';
 import {DASH} from '../../utils/lookOfLine';
 
-const LINE = {type: 'line', source: 'lines', layout: {'line-cap': 'round', 'line-join': 'round', 'line-sort-key': ['get', 'rank']}} satisfies
+/** On a thin line a mitred join looks like a round one, and takes half the drawing. */
+const LINE = {type: 'line', source: 'lines', layout: {'line-cap': 'round', 'line-join': 'miter', 'line-sort-key': ['get', 'rank']}} satisfies
   Partial<LineLayerSpecification>;
 
 const MAIN: LineLayerSpecification['paint'] = {'line-color': ['get', 'color'], 'line-width': ['get', 'width']};
@@ -29,6 +30,7 @@ export const routeLayers = (mapStyle: MapStyle): LayerSpecification[] => [
     ...LINE,
     id: 'lines-under',
     filter: ['has', 'underColor'],
+    layout: {...LINE.layout, 'line-join': 'round'},
     paint: {'line-color': ['get', 'underColor'], 'line-width': ['get', 'underWidth'], ...(mapStyle === 'night' && GLOW)},
   },
   {...LINE, id: 'lines-main', filter: ['all', ['>', ['get', 'rank'], 0], ['!', ['get', 'isDashed']]], paint: MAIN},
