@@ -8,7 +8,7 @@ async function openProvider(page, provider) {
 }
 
 for (const provider of ['Google', 'Apple']) {
-  test(`acceptance check 2: ${provider} prefills a new account's name, after two quiet cancels`, async ({page}) => {
+  test(`acceptance 2: ${provider} prefills a new account's name, after two quiet cancels`, async ({page}) => {
     await page.goto('/');
     const atRest = page.locator(`[aria-label="Continue with ${provider}"][aria-busy=false]`);
     for (const cancel of [(popup) => popup.close(), (popup) => popup.getByRole('button', {name: 'Cancel'}).click({noWaitAfter: true})]) {

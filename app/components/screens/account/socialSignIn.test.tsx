@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 describe.each(['Google', 'Apple'])('%s', (provider) => {
-  test('acceptance check 2: a new account has its display name prefilled', async () => {
+  test('acceptance 2: a new account has its display name prefilled', async () => {
     await launchApp();
     phoneSignIn.person = newPerson();
     await tap(`Continue with ${provider}`);
