@@ -28,6 +28,10 @@ test('every screen opens from its link under its own title, as a centred column'
   const screens = {
     '/journal': 'Journal',
     [`/entry/${await seedShave(serverUrl, member)}`]: 'Entry',
+    '/feed': 'Feed',
+    '/people': 'Find people',
+    [`/people/${member.id}`]: 'Profile',
+    '/favourites': 'Favourites',
     '/settings': 'Settings',
     '/settings/profile': 'Name and photo',
     '/settings/home': 'Home',
@@ -36,6 +40,7 @@ test('every screen opens from its link under its own title, as a centred column'
     '/new/shave': 'Shave',
     '/new/poker': 'Poker hand',
     '/saved-routes': 'Saved routes',
+    [`/saved-routes/${randomUUID()}`]: 'Convert route',
     '/progress': 'Gym progress',
     '/gym': 'Gym',
     '/no/such/page': 'Not found',
@@ -45,7 +50,7 @@ test('every screen opens from its link under its own title, as a centred column'
     await page.goto(path);
     await expect(page).toHaveTitle(titled(title));
     await expect(page).toHaveURL(path);
-    const column = await page.locator('.max-w-column:visible').first().boundingBox();
+    const column = await page.locator('.max-w-column:visible').last().boundingBox();
     expect([column.x, column.width], path).toEqual([320, 640]);
   }
   await tap(page, 'Go to your map');
@@ -156,7 +161,7 @@ test('the keyboard reaches only what is in view, and a sheet holds the focus and
   await page.keyboard.press('Enter');
   const [golf, miles] = [page.getByRole('switch', {name: 'Golf'}), page.getByRole('radio', {name: 'Miles'})];
   await tabTo(page, golf);
-  await expect(golf.locator('..')).toHaveCSS('outline-style', 'auto');
+  await expect(golf).toHaveCSS('outline-style', 'auto');
   await page.keyboard.press('Space');
   await tabTo(page, miles);
   await page.keyboard.press('Space');

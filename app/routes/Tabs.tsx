@@ -4,14 +4,14 @@ import type {FC, ReactNode} from 'react';
 import {Platform, type ViewStyle} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
-import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {JournalTab} from '@/components/screens/journal/JournalTab/JournalTab';
 import {MapTab} from '@/components/screens/map/MapTab/MapTab';
 import {FeedTab} from '@/components/screens/people/FeedTab/FeedTab';
 import {LiveBar} from '@/components/screens/recording/LiveBar/LiveBar';
 import {useAccount} from '@/hooks/useAccount';
 import {usePalette} from '@/hooks/usePalette';
-import type {ScreenProps, TabParams} from '@/types/navigation';
+import type {TabParams} from '@/types/navigation';
+import {IN_COLUMN} from './inColumn';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -21,6 +21,7 @@ const TAB_BAR_HEIGHT = 56;
 const OUT_OF_REACH = Platform.select({web: {visibility: 'hidden'} as ViewStyle});
 
 const tabOf = (label: string, icon: IconName): BottomTabNavigationOptions => ({
+  title: label,
   tabBarAccessibilityLabel: label,
   tabBarIcon: ({color}) => <Icon name={icon} size={28} color={color} />,
 });
@@ -32,29 +33,23 @@ const withLiveBar = (props: BottomTabBarProps): ReactNode => (
   </>
 );
 
-export const Tabs: FC<ScreenProps<'Tabs'>> = ({navigation}) => {
+export const Tabs: FC = () => {
   const palette = usePalette();
   const {friendsFeed} = useAccount();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       tabBar={withLiveBar}
-      screenOptions={({navigation: tabs, route}) => ({
-        sceneStyle: findFocusedRoute(tabs.getState())?.name === route.name ? undefined : OUT_OF_REACH,
+      screenOptions={({navigation, route}) => ({
+        sceneStyle: findFocusedRoute(navigation.getState())?.name === route.name ? undefined : OUT_OF_REACH,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelStyle: {fontSize: 12},
-        tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
+        tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom, ...IN_COLUMN?.tabBar},
+        ...IN_COLUMN?.header,
       })}
     >
       <Tab.Screen name="Map" component={MapTab} options={{...tabOf('Map', 'map-outline'), headerShown: false}} />
-      <Tab.Screen
-        name="Journal"
-        component={JournalTab}
-        options={{
-          ...tabOf('Journal', 'notebook-outline'),
-          headerRight: () => <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} className="mr-xs" />,
-        }}
-      />
+      <Tab.Screen name="Journal" component={JournalTab} options={{...tabOf('Journal', 'notebook-outline'), headerShown: false}} />
       {friendsFeed && <Tab.Screen name="Feed" component={FeedTab} options={tabOf('Feed', 'account-multiple-outline')} />}
     </Tab.Navigator>
   );

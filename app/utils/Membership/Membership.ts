@@ -93,11 +93,12 @@ export class Membership {
     this.isDeleting = true;
     try {
       await this.askForDeletion().finally(() => this.isDeleting = false);
+      await this.wipe(memberId);
     } catch (error) {
+      // It wipes the device if only the reply was lost.
       await this.fetching.run();
       if (gatekeeper.memberId === memberId) throw error;
     }
-    await this.wipe(memberId);
   }
 
   async edit(edit: AccountEdit): Promise<void> {

@@ -3,9 +3,11 @@ import {Switch, View} from 'react-native';
 import {Tappable} from '@/components/blocks/Tappable/Tappable';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {usePalette} from '@/hooks/usePalette';
-import {SWITCH_LOOK} from './utils/switchLook';
 
 type ToggleRowProps = {label: string; hint?: string; isOn: boolean; onChange: (isOn: boolean) => void};
+
+// react-native-web's own prop; without it the thumb turns teal.
+const WEB_THUMB = {activeThumbColor: '#ffffff'};
 
 export const ToggleRow: FC<ToggleRowProps> = ({label, hint, isOn, onChange}) => {
   const palette = usePalette();
@@ -22,7 +24,7 @@ export const ToggleRow: FC<ToggleRowProps> = ({label, hint, isOn, onChange}) => 
           onValueChange={onChange}
           trackColor={{true: palette.accent, false: palette.muted}}
           thumbColor={palette.white}
-          {...SWITCH_LOOK}
+          {...WEB_THUMB}
         />
       </View>
     </View>
