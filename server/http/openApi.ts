@@ -1,7 +1,9 @@
 import swagger from '@fastify/swagger';
 import {entrySummarySchema, fullEntrySchema} from '@journal/core/entries/entrySchemas';
 import {accountSchema} from '@journal/core/members/memberSchemas';
-import {feedPageSchema, personSchema, profileSchema, reactionsSchema, sharedEntrySchema, sharedSummarySchema} from '@journal/core/people/peopleSchemas';
+import {
+  feedPageSchema, personSchema, profileSchema, reactionsSchema, sharedEntrySchema, sharedSummarySchema,
+} from '@journal/core/people/peopleSchemas';
 import {savedRouteSchema} from '@journal/core/savedRoutes/savedRouteSchemas';
 import type {FastifyInstance} from 'fastify';
 import {createJsonSchemaTransform, createJsonSchemaTransformObject} from 'fastify-type-provider-zod';

@@ -15,7 +15,7 @@ test('a failed query is logged without its parameters', async () => {
 
 test('a save that fails halfway stores nothing and tells nothing', async () => {
   const {call} = await join();
-  await db.execute(sql`alter table tracks add check (false)`);
+  await db.execute(sql`alter table tracks add check (false) not valid`);
   const {status, body} = await call('POST', '/entries', walkOf());
   expect({status, body}).toEqual({status: 500, body: {message: 'Something went wrong on the server'}});
   expect((await call('GET', '/routes')).body.items).toEqual([]);
