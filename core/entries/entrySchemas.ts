@@ -8,7 +8,7 @@ import {pokerHandSchema} from '../poker/pokerHandSchema';
 import {shaveSchema} from '../shave/shaveSchema';
 import {GPS_TYPES} from './entryKinds';
 
-const routePointSchema = positionSchema.extend({
+export const routePointSchema = positionSchema.extend({
   t: z.number().min(0).max(8.64e15),
   accuracyM: z.number().nullable().default(null),
   segment: z.int32().min(0).default(0),

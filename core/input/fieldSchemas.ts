@@ -6,11 +6,17 @@ export const instantSchema = z.iso.datetime({offset: true, error: 'Must be an IS
 
 const count = (limit: number): string => limit.toLocaleString('en-US');
 
-/** Typed text, without stray spaces and with accents in one form. */
-export const textSchema = (noun: string, maxLength: number): z.ZodString => z.string(`${noun} must be text`)
-  .trim()
-  .normalize()
-  .max(maxLength, `${noun} can have at most ${count(maxLength)} characters`)
+/** Normalizing joins at most this many characters into one. */
+export const MOST_JOINED = 4;
+
+/** Accents in one form. Text that cannot come out short enough is refused first: a long run of accents takes minutes to normalize. */
+export function normalized(text: z.ZodString, noun: string, maxLength: number): z.ZodString {
+  const error = `${noun} can have at most ${count(maxLength)} characters`;
+  return text.max(MOST_JOINED * maxLength, {error, abort: true}).normalize().max(maxLength, error);
+}
+
+/** Typed text, without stray spaces. */
+export const textSchema = (noun: string, maxLength: number): z.ZodString => normalized(z.string(`${noun} must be text`).trim(), noun, maxLength)
   // PostgreSQL cannot store either.
   .refine((text) => !/\0|\p{Surrogate}/u.test(text), `${noun} has a character that cannot be stored`);
 

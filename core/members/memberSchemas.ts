@@ -1,14 +1,13 @@
 import {z} from 'zod';
 import {positionSchema} from '../geo/position';
-import {requiredTextSchema} from '../input/fieldSchemas';
+import {normalized, requiredTextSchema} from '../input/fieldSchemas';
 import {LIMITS} from '../limits';
 import {mediaUrlSchema} from '../media/mediaUrl';
 
-const emailSchema = z.string('Enter your e-mail address').trim().toLowerCase().normalize()
-  .max(254, 'An e-mail address can have at most 254 characters')
+const emailSchema = normalized(z.string('Enter your e-mail address').trim().toLowerCase(), 'An e-mail address', 254)
   .regex(/^[^\s@\p{C}]+@[^\s@.\p{C}]+(\.[^\s@.\p{C}]+)+$/u, 'Enter an e-mail address, such as name@example.com');
 
-const passwordSchema = z.string('Enter your password').normalize().max(1024, 'A password can have at most 1,024 characters');
+const passwordSchema = normalized(z.string('Enter your password'), 'A password', 1024);
 
 export const signUpSchema = z.object({email: emailSchema, password: passwordSchema.min(8, 'Use at least 8 characters')});
 export const signInSchema = z.object({email: emailSchema, password: passwordSchema.min(1, 'Enter your password')});

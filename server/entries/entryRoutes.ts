@@ -1,10 +1,10 @@
-import {entryEditSchema, entrySummarySchema, fullEntrySchema, newEntrySchema} from '@journal/core/entries/entrySchemas';
+import {entryEditSchema, entrySummarySchema, fullEntrySchema, newEntrySchema, routePointSchema} from '@journal/core/entries/entrySchemas';
 import {instantSchema} from '@journal/core/input/fieldSchemas';
 import {sharedEntrySchema} from '@journal/core/people/peopleSchemas';
 import {z} from 'zod';
 import type {Routes} from '../context';
 import {idParams, noContent} from '../http/commonSchemas';
-import {PATH_BODY_BYTES} from '../http/validation';
+import {takesPathOf} from '../http/pathBody';
 import {deleteEntry, editEntry, readEntry, saveEntry} from './entryQueries';
 
 // Starts go back out in UTC, and an offset can carry one out of the four-digit years.
@@ -15,7 +15,7 @@ const uploadSchema = newEntrySchema.refine(({startedAt}) => instantSchema.safePa
 
 export const entryRoutes: Routes = async (app, {db, files}) => {
   app.post('/entries', {
-    bodyLimit: PATH_BODY_BYTES,
+    ...takesPathOf(routePointSchema),
     schema: {operationId: 'createEntry', body: uploadSchema, response: {200: entrySummarySchema}},
   }, (request) => saveEntry(db, request.memberId, request.body));
 

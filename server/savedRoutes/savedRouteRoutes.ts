@@ -2,12 +2,12 @@ import {newSavedRouteSchema, routeNameSchema, savedRouteSchema} from '@journal/c
 import {z} from 'zod';
 import type {Routes} from '../context';
 import {idParams, noContent} from '../http/commonSchemas';
-import {PATH_BODY_BYTES} from '../http/validation';
+import {takesPathOf} from '../http/pathBody';
 import {deleteRoute, renameRoute, saveRoute} from './savedRouteQueries';
 
 export const savedRouteRoutes: Routes = async (app, {db}) => {
   app.post('/saved-routes', {
-    bodyLimit: PATH_BODY_BYTES,
+    ...takesPathOf(newSavedRouteSchema.shape.points.element),
     schema: {operationId: 'createSavedRoute', body: newSavedRouteSchema, response: {200: savedRouteSchema}},
   }, (request) => saveRoute(db, request.memberId, request.body));
 

@@ -1,3 +1,4 @@
+import {MOST_JOINED} from '@journal/core/input/fieldSchemas';
 import {LIMITS} from '@journal/core/limits';
 import {and, eq, lt} from 'drizzle-orm';
 import type {Database} from '../db/database';
@@ -11,7 +12,8 @@ const KEPT_AFTER_EXPIRY_MS = 24 * 3_600_000;
 /** As much of the name as fits, in whole characters; undefined leaves the default name. */
 function displayNameOf(name = ''): string | undefined {
   let fitting = '';
-  for (const {segment} of new Intl.Segmenter().segment(name.replace(/[\s\p{Cc}\p{Surrogate}]+/gu, ' ').trim().normalize())) {
+  const tidy = name.replace(/[\s\p{Cc}\p{Surrogate}]+/gu, ' ').trim().slice(0, MOST_JOINED * (LIMITS.nameLength + 1));
+  for (const {segment} of new Intl.Segmenter().segment(tidy.normalize())) {
     if (fitting.length + segment.length > LIMITS.nameLength) break;
     fitting += segment;
   }

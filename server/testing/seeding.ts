@@ -4,7 +4,7 @@ import type {FastifyInstance} from 'fastify';
 import {generateHistory} from '../../scripts/demo/generateHistory';
 import type {Database} from '../db/database';
 import {importEntries} from '../entries/importEntries';
-import {PATH_BODY_BYTES} from '../http/validation';
+import {PATH_BODY_BYTES} from '../http/pathBody';
 
 /** One seed gives the same ids each time, and an id belongs to one member. */
 function* withFreshIds<Entry>(entries: Iterable<Entry>) {
