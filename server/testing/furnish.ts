@@ -12,7 +12,7 @@ export async function furnish({call, upload}: Awaited<ReturnType<typeof joinAt>>
   }
   const [portrait, privatePhoto] = [(await upload()).body, (await upload()).body];
   await save('PATCH', '/me', {displayName: 'Owner', photoUrl: portrait.url, home: HOME});
-  const outing = {points: pointsOf(600), routeImageUrl: privatePhoto.url, tags: [tagOf({label: 'Secret', photoUrl: privatePhoto.url})]};
+  const outing = {points: pointsOf(600).slice(10), routeImageUrl: privatePhoto.url, tags: [tagOf({label: 'Secret', photoUrl: privatePhoto.url})]};
   for (const entry of [entryOf('photo', {photos: [privatePhoto]}), gymOf(), shaveOf(), pokerOf()]) {
     await save('POST', '/entries', {...entry, note: 'Secret'});
   }
