@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {signUp, uploadedEntries} from '@journal/server/testing/testApi';
 import {act, screen, waitFor} from '@testing-library/react-native';
@@ -7,7 +8,8 @@ import {phone} from '@/testing/phone';
 import migrations from './migrations/bundle.json';
 
 async function installReleasedData({id, token}) {
-  const rows = readFileSync(require.resolve('../testing/device-0.1.0.sql'), 'utf8').replaceAll('MEMBER_ID', id);
+  const rows = readFileSync(require.resolve('../testing/device-0.1.0.sql'), 'utf8')
+    .replaceAll('MEMBER_ID', id).replaceAll('UNSENT_ID', randomUUID());
   await (await phone.database.open()).execAsync(migrations[0] + rows);
   phone.keychain.set('session', JSON.stringify({memberId: id, token}));
 }
