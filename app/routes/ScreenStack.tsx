@@ -11,7 +11,7 @@ import {PokerFormScreen} from '@/components/screens/forms/PokerFormScreen/PokerF
 import {ProgressScreen} from '@/components/screens/gym/ProgressScreen/ProgressScreen';
 import {SavedRoutesScreen} from '@/components/screens/savedRoutes/SavedRoutesScreen/SavedRoutesScreen';
 import {ShaveFormScreen} from '@/components/screens/forms/ShaveFormScreen/ShaveFormScreen';
-import {NotFoundScreen} from '@/components/screens/links/NotFoundScreen/NotFoundScreen';
+import {UnknownLinkScreen} from '@/components/screens/links/UnknownLinkScreen/UnknownLinkScreen';
 import {FindPeopleScreen} from '@/components/screens/people/FindPeopleScreen/FindPeopleScreen';
 import {ProfileScreen} from '@/components/screens/people/ProfileScreen/ProfileScreen';
 import {HomeSettingScreen} from '@/components/screens/settings/HomeSettingScreen/HomeSettingScreen';
@@ -41,6 +41,6 @@ export const ScreenStack: FC = () => (
     <Stack.Screen name="HomeSetting" component={HomeSettingScreen} options={{title: 'Home'}} />
     <Stack.Screen name="Tracking" component={TrackingScreen} />
     <Stack.Screen name="Summary" component={SummaryScreen} />
-    <Stack.Screen name="NotFound" component={NotFoundScreen} options={{title: 'Not found'}} />
+    <Stack.Screen name="NotFound" component={UnknownLinkScreen} options={{title: 'Not found'}} />
   </Stack.Navigator>
 );
