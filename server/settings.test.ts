@@ -13,6 +13,7 @@ test('a list may have spaces', () => {
 test.each([
   ['PORT', 'eighty'],
   ['PORT', '70000'],
+  ['DATA_DIR', 'node_modules/activity-tracking-social/data'],
   ['DATABASE_URL', 'mysql://localhost/journal'],
   ['BASEMAP_FILE', 'missing.pmtiles'],
   ['TRUST_PROXY', 'true'],

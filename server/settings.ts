@@ -1,5 +1,5 @@
 import {statSync} from 'node:fs';
-import {resolve} from 'node:path';
+import {resolve, sep} from 'node:path';
 import {fieldErrorsOf} from '@journal/core/input/fieldErrors';
 import {z} from 'zod';
 import {StartupError} from './StartupError';
@@ -17,7 +17,8 @@ const proxySchema = z.union(
 const settingsSchema = z.object({
   PORT: z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65_535, PORT_RANGE).default(3000),
   HOST: z.string().default('127.0.0.1'),
-  DATA_DIR: pathSchema.prefault('data'),
+  DATA_DIR: pathSchema.refine((path) => !path.split(sep).includes('node_modules'), 'must be outside node_modules, which npm may wipe')
+    .prefault('data'),
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://').optional(),
   BASEMAP_FILE: pathSchema.refine((path) => statSync(path, {throwIfNoEntry: false})?.isFile(), 'must name a PMTiles file that exists').optional(),
   TRUST_PROXY: listSchema.pipe(z.array(proxySchema)).optional(),

@@ -1,8 +1,8 @@
 import type {Credentials} from '@journal/core/members/memberSchemas';
 import {hash, verify} from '@node-rs/argon2';
-import {eq} from 'drizzle-orm';
+import {and, eq, isNotNull} from 'drizzle-orm';
 import type {Database} from '../db/database';
-import {members} from '../db/schema/members';
+import {members, sessions} from '../db/schema/members';
 import {InvalidFields} from '../http/refusals';
 
 // The library's algorithm is argon2id; these costs are OWASP's.
@@ -21,4 +21,19 @@ export async function memberIdOfCredentials(db: Database, {email, password}: Cre
   // An unknown address takes as long as a wrong password.
   await hashPassword(password);
   return undefined;
+}
+
+/** Among the members who have a password. */
+export async function memberIdOfEmail(db: Database, email: string): Promise<string | undefined> {
+  const [member] = await db.select({id: members.id}).from(members).where(and(eq(members.email, email), isNotNull(members.passwordHash)));
+  return member?.id;
+}
+
+/** Also ends the member's sessions, since the old password may have opened one for somebody else. */
+export async function replacePassword(db: Database, memberId: string, password: string): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  await db.transaction(async (tx) => {
+    await tx.update(members).set({passwordHash}).where(eq(members.id, memberId));
+    await tx.delete(sessions).where(eq(sessions.ownerId, memberId));
+  });
 }

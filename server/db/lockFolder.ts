@@ -30,7 +30,9 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
     }
     const beat = await stat(lockfilePath).then(({mtimeMs}) => mtimeMs, () => firstBeat);
     firstBeat ??= beat;
-    if (beat !== firstBeat) throw new StartupError(`Another server is using ${folder}. Stop it, or give this one its own DATA_DIR.`);
+    if (beat !== firstBeat) {
+      throw new StartupError(`Another server is using ${folder}. The embedded database admits one process at a time, so stop that server first.`);
+    }
     await sleep(HEARTBEAT_MS / 4);
   }
 }

@@ -9,8 +9,7 @@ export class MediaFiles {
   constructor(private readonly root: string) {}
 
   /** Resolves with the new file's id once it would survive a power cut. */
-  async write(ownerId: string, jpeg: Buffer): Promise<string> {
-    const fileId = randomUUID();
+  async write(ownerId: string, jpeg: Buffer, fileId: string = randomUUID()): Promise<string> {
     const folder = join(this.root, ownerId);
     if (await mkdir(folder, {recursive: true})) await syncToDisk(this.root);
     await writeFile(this.pathOf(ownerId, fileId), jpeg, {flush: true});
@@ -20,6 +19,10 @@ export class MediaFiles {
 
   read(ownerId: string, fileId: string): Promise<Buffer> {
     return readFile(this.pathOf(ownerId, fileId));
+  }
+
+  readIfPresent(ownerId: string, fileId: string): Promise<Buffer | undefined> {
+    return this.read(ownerId, fileId).catch((error: NodeJS.ErrnoException) => error.code === 'ENOENT' ? undefined : Promise.reject(error));
   }
 
   async list(ownerId: string): Promise<string[]> {

@@ -1,9 +1,12 @@
-import {spawn} from 'node:child_process';
+import {type ChildProcessWithoutNullStreams, spawn} from 'node:child_process';
 import {once} from 'node:events';
 
-/** Runs a server script, such as server/testing/serve.ts, until it prints its URL. Rejects with its output if it exits first. */
-export async function spawnServer(script: string, env: Record<string, string> = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', script], {env: {...process.env, PORT: '0', ...env}});
+/** Runs a server script, such as server/testing/serve.ts, on a free port. */
+export const spawnServer = (script: string, env: Record<string, string> = {}) =>
+  untilServing(spawn(process.execPath, ['--import', 'tsx', script], {env: {...process.env, PORT: '0', ...env}}));
+
+/** Waits until a server's process prints its URL. Rejects with its output if it exits first. */
+export async function untilServing(child: ChildProcessWithoutNullStreams) {
   const exited = once(child, 'close');
   let output = '';
   const url = await new Promise<string>((resolve, reject) => {

@@ -5,7 +5,7 @@ import {PGlite} from '@electric-sql/pglite';
 import '../../scripts/buildCityList';
 import {buildApp} from '../buildApp';
 import type {ServerContext} from '../context';
-import {migrateEmbedded} from '../db/openEmbedded';
+import {adoptEmbedded} from '../db/openEmbedded';
 import {openPostgres} from '../db/openPostgres';
 import {MediaFiles} from '../media/MediaFiles';
 import {preparePeople} from '../people/preparePeople';
@@ -14,7 +14,7 @@ import {createScratchPostgres, TEST_DATABASE_URL} from './scratchPostgres';
 import {installSeeding} from './seeding';
 
 async function openEmptyDatabase() {
-  if (!TEST_DATABASE_URL) return migrateEmbedded(new PGlite());
+  if (!TEST_DATABASE_URL) return adoptEmbedded(new PGlite());
   const {url, drop} = await createScratchPostgres();
   const {db, close} = await openPostgres(url);
   return {db, close: () => close().then(drop)};
