@@ -4,7 +4,7 @@ import {crc32} from 'node:zlib';
 import {LIMITS} from '@journal/core/limits';
 import {mediaIdOf} from '@journal/core/media/mediaUrl';
 import sharp from 'sharp';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, test, vi} from 'vitest';
 import {blankImage, entryOf, picturesIn, tagOf, walkOf} from '../testing/fixtures';
 import {serverForTests} from '../testing/serverForTests';
 import {sweepMedia, UNUSED_GRACE_MS} from './sweepMedia';
@@ -114,4 +114,13 @@ test("the sweep takes only what has gone unused for 30 days, and never an unknow
   // A device that was away even longer uploads the picture again, under the same URL.
   await member.upload(undefined, mediaIdOf(waiting.url));
   expect((await member.call('POST', '/entries', entryOf('photo', {photos: [waiting]}))).status).toBe(200);
+});
+
+test('the sweep goes on past an account that is deleted under it', async () => {
+  const [leaving, staying] = [await join(), await join()];
+  for (const member of [leaving, staying]) await member.upload();
+  const list = files.list.bind(files);
+  vi.spyOn(files, 'list').mockImplementation((id) => list(id).finally(() => id === leaving.id && leaving.call('DELETE', '/me')));
+  await sweepMedia({db, files}, Date.now() + UNUSED_GRACE_MS + 60_000);
+  expect(await countFiles(staying)).toBe(0);
 });

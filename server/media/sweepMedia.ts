@@ -3,6 +3,7 @@ import {withMemberLocked} from '../accounts/withMemberLocked';
 import type {Stores} from '../context';
 import {media} from '../db/schema/media';
 import {members} from '../db/schema/members';
+import {Refusal} from '../http/refusals';
 import {IS_UNUSED} from './mediaQueries';
 
 /** A picture is uploaded before its entry, and a device can go offline between the two. */
@@ -20,7 +21,8 @@ export async function sweepMedia({db, files}: Stores, now: number): Promise<void
     const kept = await withMemberLocked(db, ownerId, async (tx) => {
       await tx.delete(media).where(and(eq(media.ownerId, ownerId), lt(media.uploadedAt, cutoff), IS_UNUSED));
       return tx.select({fileId: media.fileId}).from(media).where(eq(media.ownerId, ownerId));
-    });
+    // An account that was deleted since the list was read took its files with it.
+    }).catch((error: unknown) => error instanceof Refusal ? [] : Promise.reject(error));
     const keptIds = new Set(kept.map(({fileId}) => fileId));
     await files.removeIfOlder(ownerId, fileIds.filter((fileId) => !keptIds.has(fileId)), cutoff);
   }
