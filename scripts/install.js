@@ -21,7 +21,6 @@ if (major < 20 || (major === 20 && minor < 19)) {
 
 if (!isInstalled()) {
   console.log('Installing dependencies...');
-  // npm hands its own flags down, as in `npm pack --dry-run` or `npm install --global`.
-  const command = 'npm install --no-save --ignore-scripts --include=dev --no-global --no-dry-run --loglevel=error';
+  const command = 'npm install --no-save --ignore-scripts --include=dev --loglevel=error';
   process.exit(spawnSync(command, {shell: true, stdio: 'inherit'}).status ?? 1);
 }
