@@ -33,6 +33,11 @@ test.each(COSTLY_ENTRIES)('%s: a short %i within a 512 MB heap', async (_, statu
   expect((await call('GET', '/health')).status).toBe(200);
 });
 
+test('a client that is still sending is not cut off, so it can read why it was refused', async () => {
+  const {status, headers} = await call('PATCH', '/me', {displayName: 'x'.repeat(5_000_000)});
+  expect([status, headers.get('connection')]).toEqual([413, 'keep-alive']);
+});
+
 test('a text at its limit is taken with its accents apart', async () => {
   const note = 'ᾂ'.repeat(LIMITS.noteLength);
   expect((await call('POST', '/entries', shaveOf({note: note.normalize('NFD')}))).body.note).toBe(note);

@@ -11,6 +11,8 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
   if (error instanceof InvalidFields) return reply.code(422).send({errors: error.errors});
   if (error.statusCode === 400) return reply.code(422).send({errors: {body: error.message}});
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    // Closing on a client that is still sending would cut off the answer, and it would take the refusal for a lost network.
+    reply.removeHeader('connection');
     return reply.code(413).send({message: `This request can have at most ${request.routeOptions.bodyLimit / 1024} KB`});
   }
   if (error.statusCode && error.statusCode !== 500) return reply.code(error.statusCode).send({message: error.message});
