@@ -24,7 +24,7 @@ export class HistoryCache {
   constructor(private readonly db: LocalDatabase, readonly memberId: string) {}
 
   async read(): Promise<HistorySnapshot | null> {
-    const rows = await this.db.select().from(historyChunks).where(eq(historyChunks.memberId, this.memberId));
+    const rows = await this.db.select().from(historyChunks).where(eq(historyChunks.memberId, this.memberId)).all();
     this.stored = new Map(rows.map(({name, content}) => [name, content as unknown[]]));
     const chunk = <Item>(name: string): Item[] => (this.stored.get(name) ?? []) as Item[];
     const [version] = chunk<string>('version');

@@ -1,6 +1,6 @@
 import {type FC, type PropsWithChildren, useEffect, useState} from 'react';
 import {FilledButton} from '@/components/blocks/FilledButton/FilledButton';
-import {claimStorage} from '../utils/claimStorage';
+import {claimStorage, claimStorageAtLaunch} from '../utils/claimStorage';
 import {StorageNotice} from './StorageNotice';
 
 const ELSEWHERE = 'The journal works in one tab at a time. Your entries and any recording come with it.';
@@ -10,7 +10,7 @@ const INSECURE = 'Browsers let this app keep your recordings only over HTTPS or 
 export const StorageGate: FC<PropsWithChildren> = ({children}) => {
   const [state, setState] = useState<'asking' | 'elsewhere' | 'moving' | 'here'>('asking');
   useEffect(() => {
-    if (window.isSecureContext) void claimStorage({steal: false}).then((isHeld) => setState(isHeld ? 'here' : 'elsewhere'));
+    if (window.isSecureContext) void claimStorageAtLaunch().then((isHeld) => setState(isHeld ? 'here' : 'elsewhere'));
   }, []);
 
   const moveHere = async (): Promise<void> => {

@@ -17,3 +17,7 @@ export function claimStorage({steal}: {steal: boolean}): Promise<boolean> {
     }).catch(() => window.location.reload());
   });
 }
+
+let atLaunch: Promise<boolean> | undefined;
+
+export const claimStorageAtLaunch = (): Promise<boolean> => atLaunch ??= claimStorage({steal: false});
