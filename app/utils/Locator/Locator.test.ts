@@ -33,6 +33,17 @@ test('the current position prompts, and is null when refused or unavailable', as
   expect(await locator.currentPosition()).toBeNull();
 });
 
+test('while the position is watched, the current one needs no fresh fix', async () => {
+  phoneLocation.foreground = 'granted';
+  await phoneLocation.move([fixAt(0, 1)]);
+  const stopReading = store.sub(locator.positionAtom, () => undefined);
+  await locator.refreshAccess();
+  phoneLocation.lastLocation = null;
+  expect(await locator.currentPosition()).toEqual(DOOR);
+  stopReading();
+  expect(await locator.currentPosition()).toBeNull();
+});
+
 test.each([
   ['approximate', {isPrecise: false}],
   ['off', {areServicesOn: false}],

@@ -21,6 +21,8 @@ export class Locator {
   private readonly inTurn = oneAtATime();
   private isWanted = false;
   private endWatch: (() => void) | null = null;
+  /** The latest position from the watch that is running now. */
+  private watched: Position | null = null;
 
   constructor(private readonly store: AtomStore, readonly device: LocationDevice) {
     this.positionAtom.onMount = () => {
@@ -47,7 +49,8 @@ export class Locator {
   /** May prompt. Null if the member refuses or no position comes in time. */
   async currentPosition(): Promise<Position | null> {
     if (!isAllowed(await this.requestAccess())) return null;
-    return resultWithin(LOCATE_TIMEOUT_MS, async () => this.publish(await this.device.locate()));
+    // A watched device that stands still may give no fresh fix, however long it is asked.
+    return this.watched ?? resultWithin(LOCATE_TIMEOUT_MS, async () => this.publish(await this.device.locate()));
   }
 
   private async setAccess(access: LocationAccess): Promise<LocationAccess> {
@@ -68,15 +71,20 @@ export class Locator {
     return this.inTurn(async () => {
       if (this.isWanted && isAllowed(this.store.get(this.accessAtom))) {
         // A watch that cannot start, or ends, only leaves the position unknown, and the next refresh tries again.
-        this.endWatch ??= await this.device.watch((fix) => this.publish(fix), this.dropWatch).catch(() => null);
+        this.endWatch ??= await this.device.watch(this.onWatched, this.dropWatch).catch(() => null);
       } else {
         this.dropWatch();
       }
     });
   }
 
+  private readonly onWatched = (fix: Fix): void => {
+    this.watched = this.publish(fix) ?? this.watched;
+  };
+
   private readonly dropWatch = (): void => {
     this.endWatch?.();
     this.endWatch = null;
+    this.watched = null;
   };
 }
