@@ -17,7 +17,10 @@ export type CityTable = {
  * A match counts for its city's population times this. So "roma" is Rome before Roma in Texas,
  * and "bath" is Bath before the larger Bathinda.
  */
-const WEIGHTS = {whole: [100, 10], begun: [3, 0.1]} as const;
+const WEIGHTS = {whole: [100, 10], begun: [3, 0.1], barelyBegun: [3, 0]} as const;
+
+/** Fewer letters than this begin some foreign name of every large city: "per" would find Berlin. */
+const TELLING_LENGTH = 4;
 
 /** About 17 km for New York, and 400 m for a town of 5,000. */
 const reachM = (population: number): number => Math.sqrt(population) / 170 * 1000;
@@ -47,11 +50,12 @@ export class CityList {
     for (let length = words.length; length > 0; length--) {
       const name = words.slice(0, length).join(' ');
       const areaWords = words.slice(length);
+      const begun = name.length < TELLING_LENGTH ? WEIGHTS.barelyBegun : WEIGHTS.begun;
       const endOfWhole = this.firstNameFrom(`${name}\0`);
       const end = areaWords.length > 0 ? endOfWhole : this.firstNameFrom(`${name}\uffff`);
       for (let at = this.firstNameFrom(name); at < end; at++) {
         const index = bearers[at]! >> 1;
-        const score = this.populations[index]! * (at < endOfWhole ? WEIGHTS.whole : WEIGHTS.begun)[bearers[at]! & 1]!;
+        const score = this.populations[index]! * (at < endOfWhole ? WEIGHTS.whole : begun)[bearers[at]! & 1]!;
         if (score <= (best[limit - 1]?.score ?? 0) || best.some((found) => found.index === index && found.score >= score)) continue;
         if (!areaWords.every((typed) => areas[cities[index]![5]]!.words.some((word) => word.startsWith(typed)))) continue;
         best = [...best.filter((found) => found.index !== index), {index, score}].sort((a, b) => b.score - a.score).slice(0, limit);

@@ -18,7 +18,7 @@ export const MenuRow: FC<MenuRowProps> = ({label, onPress, detail, value, leadin
       <Typography>{label}</Typography>
       {detail !== undefined && <Typography variant="caption">{detail}</Typography>}
     </View>
-    {value !== undefined && <Typography numberOfLines={1} className="max-w-[55%] text-muted">{value}</Typography>}
+    {value !== undefined && <Typography numberOfLines={1} className="max-w-[55%] shrink-0 text-muted">{value}</Typography>}
     <Icon name="chevron-right" size={20} tone="muted" />
   </Tappable>
 );

@@ -1,35 +1,27 @@
-import type {FC} from 'react';
+import {type FC, type Ref, useImperativeHandle} from 'react';
 import {z} from 'zod';
 import {ErrorText} from '@/components/blocks/ErrorText/ErrorText';
 import {FilledButton} from '@/components/blocks/FilledButton/FilledButton';
-import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {TextField} from '@/components/blocks/TextField/TextField';
 import {useAction} from '@/hooks/useAction';
 import {useDraft} from '@/hooks/useDraft';
 import {useLeaveGuard} from '@/hooks/useLeaveGuard';
 import {mayDiscard} from '@/utils/askToConfirm/mayDiscard';
 
-export type NameSheetProps = {
-  title: string;
-  label: string;
-  saveLabel: string;
-  schema: z.ZodString;
-  initialName: string;
-  onSave: (name: string) => Promise<unknown>;
-  onClose: () => void;
-};
+export type NameFormHandle = {mayLeave: () => Promise<boolean>};
 
-/** Asks for a name. It stays open, with the reason, when saving fails. */
-export const NameSheet: FC<NameSheetProps> = ({title, label, saveLabel, schema, initialName, onSave, onClose}) => {
+export type NameFormProps = {label: string; saveLabel: string; schema: z.ZodString; initialName: string; onSave: (name: string) => Promise<unknown>};
+
+/** Asks for a name. When saving fails it keeps the name, and shows why. */
+export const NameForm: FC<NameFormProps & {ref: Ref<NameFormHandle>}> = ({ref, label, saveLabel, schema, initialName, onSave}) => {
   const {values, change, isChanged} = useDraft({name: initialName});
-  useLeaveGuard(isChanged);
-  const save = useAction(async () => {
-    await onSave(z.object({name: schema}).parse(values).name);
-    onClose();
-  });
+  const save = useAction(() => onSave(z.object({name: schema}).parse(values).name));
   const {name: nameError, ...otherErrors} = save.fieldErrors;
+  useLeaveGuard(isChanged);
+  useImperativeHandle(ref, () => ({mayLeave: async () => !isChanged || mayDiscard()}), [isChanged]);
+
   return (
-    <Sheet title={title} onClose={async () => (!isChanged || await mayDiscard()) && onClose()}>
+    <>
       <TextField
         label={label}
         isStacked
@@ -43,6 +35,6 @@ export const NameSheet: FC<NameSheetProps> = ({title, label, saveLabel, schema, 
       />
       <ErrorText message={save.failure ?? Object.values(otherErrors)[0]} />
       <FilledButton label={saveLabel} isBusy={save.isBusy} onPress={save.run} />
-    </Sheet>
+    </>
   );
 };
