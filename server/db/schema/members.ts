@@ -1,5 +1,6 @@
 import type {MapStyle, Units} from '@journal/core/members/memberSchemas';
 import type {Provider} from '@journal/core/members/socialSignIn';
+import {DEFAULT_NAME} from '@journal/core/members/newcomer';
 import {bigint, boolean, doublePrecision, index, integer, pgTable, text, timestamp, unique, uuid} from 'drizzle-orm/pg-core';
 
 export const members = pgTable('members', {
@@ -11,7 +12,7 @@ export const members = pgTable('members', {
   providerSubject: text(),
   /** Shown to its member, and never used to find an account. */
   providerEmail: text(),
-  displayName: text().notNull().default('Member'),
+  displayName: text().notNull().default(DEFAULT_NAME),
   /** The folded name; see `nameColumns`. */
   searchName: text(),
   photoUrl: text(),

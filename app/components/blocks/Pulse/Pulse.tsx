@@ -3,6 +3,7 @@ import Animated, {cancelAnimation, useAnimatedStyle, useReducedMotion, useShared
 
 const BEAT_MS = 700;
 
+/** It swells and never fades, so text inside keeps its contrast. */
 export const Pulse: FC<PropsWithChildren<{isActive?: boolean}>> = ({isActive = true, children}) => {
   const isStill = useReducedMotion() || !isActive;
   const beat = useSharedValue(0);
@@ -12,6 +13,6 @@ export const Pulse: FC<PropsWithChildren<{isActive?: boolean}>> = ({isActive = t
     return () => cancelAnimation(beat);
   }, [beat, isStill]);
 
-  const style = useAnimatedStyle(() => ({opacity: 1 - 0.3 * beat.get(), transform: [{scale: 1 + 0.12 * beat.get()}]}));
+  const style = useAnimatedStyle(() => ({transform: [{scale: 1 + 0.12 * beat.get()}]}));
   return <Animated.View style={style}>{children}</Animated.View>;
 };
