@@ -16,7 +16,8 @@ export default defineConfig({
     launchOptions: browserLaunchOptions(),
   },
   projects: [
-    {name: 'product', testIgnore: '**/shared-data/**'},
+    {name: 'product', testIgnore: ['**/shared-data/**', '**/package/**']},
+    {name: 'package', testDir: 'e2e/package', timeout: 1_200_000},
     {name: 'shared-data', testDir: 'e2e/shared-data'},
   ],
 });
