@@ -11,6 +11,8 @@ import {createScratchInstall} from './testing/scratchInstall';
 import {TEST_DATABASE_URL} from './testing/scratchPostgres';
 import {startUpkeep, UPKEEP_INTERVAL_MS} from './upkeep';
 
+const idsOf = (records) => records.map(({id}) => id).sort();
+
 async function newInstall() {
   const install = await createScratchInstall();
   onTestFinished(install.remove);
@@ -22,17 +24,23 @@ describe.runIf(TEST_DATABASE_URL)('two server processes on one PostgreSQL and on
     const {serveTwice, settings} = await newInstall();
     const servers = await serveTwice();
     expect(await picturesIn(join(settings.DATA_DIR, 'media', MASCOT.id))).toHaveLength(1);
-    const {token, upload} = await joinAt(servers[0].url);
+    const {id, token, upload} = await joinAt(servers[0].url);
     const [first, second] = servers.map(({url}) => callerAt(url, token));
     const {version} = (await second('GET', '/routes')).body;
 
     const shown = walkOf({routeImageUrl: (await upload()).body.url});
-    const walks = [shown, ...Array.from({length: 15}, () => walkOf())];
+    const walks = [shown, ...Array.from({length: 25}, () => walkOf({isPublic: true}))];
     const replies = await Promise.all(walks.flatMap((walk) => [first, second].map((call) => call('POST', '/entries', walk))));
     expect(new Set(replies.map(({status}) => status))).toEqual(new Set([200]));
     const {items} = (await first('GET', `/changes?since=${version}`)).body;
-    expect(items.map(({id}) => id).sort()).toEqual(walks.map(({id}) => id).sort());
+    expect(idsOf(items)).toEqual(idsOf(walks));
     expect((await second('GET', shown.routeImageUrl)).status).toBe(200);
+
+    const reader = await joinAt(servers[0].url);
+    await reader.call('PUT', `/follows/${id}`);
+    const {body: begun} = await reader.call('GET', '/feed');
+    const {body: rest} = await callerAt(servers[1].url, reader.token)('GET', `/feed?cursor=${encodeURIComponent(begun.nextCursor)}`);
+    expect(idsOf([...begun.items, ...rest.items])).toEqual(idsOf(walks.slice(1)));
 
     await second('DELETE', `/entries/${shown.id}`);
     expect([(await first('POST', '/entries', shown)).status, (await first('GET', shown.routeImageUrl)).status]).toEqual([410, 404]);
@@ -43,7 +51,7 @@ describe.runIf(TEST_DATABASE_URL)('two server processes on one PostgreSQL and on
     expect((await second('GET', `/feed?cursor=${(await first('GET', '/feed')).body.nextCursor}`)).body.items).toHaveLength(1);
 
     expect(await servers[0].stop()).toBe(0);
-    expect((await second('GET', '/routes')).body.items).toHaveLength(15);
+    expect((await second('GET', '/routes')).body.items).toHaveLength(25);
     for (const {output} of servers) expect(output()).not.toContain('failed');
   });
 
