@@ -49,8 +49,8 @@ export const Tabs: FC = () => {
       })}
     >
       <Tab.Screen name="Map" component={MapTab} options={{...tabOf('Map', 'map-outline'), headerShown: false}} />
-      <Tab.Screen name="Journal" component={JournalTab} options={{...tabOf('Journal', 'notebook-outline'), headerShown: false}} />
-      {friendsFeed && <Tab.Screen name="Feed" component={FeedTab} options={tabOf('Feed', 'account-multiple-outline')} />}
+      <Tab.Screen name="Journal" getComponent={() => JournalTab} options={{...tabOf('Journal', 'notebook-outline'), headerShown: false}} />
+      {friendsFeed && <Tab.Screen name="Feed" getComponent={() => FeedTab} options={tabOf('Feed', 'account-multiple-outline')} />}
     </Tab.Navigator>
   );
 };
