@@ -32,7 +32,15 @@ export const MediaImage: FC<MediaImageProps> = ({url, label, className, aspectRa
   return (
     <View accessible role="img" aria-label={label} className={classNames('overflow-hidden bg-well', className)} style={{aspectRatio}}>
       {source && source !== failed && (
-        <Image source={source} alt="" recyclingKey={url} contentFit={contentFit} style={StyleSheet.absoluteFill} onError={() => setFailed(source)} />
+        <Image
+          source={source}
+          // On the web, expo-image drops `alt`.
+          accessibilityLabel=""
+          recyclingKey={url}
+          contentFit={contentFit}
+          style={StyleSheet.absoluteFill}
+          onError={() => setFailed(source)}
+        />
       )}
       {source === failed && (fallback ?? (
         <View className="grow items-center justify-center">

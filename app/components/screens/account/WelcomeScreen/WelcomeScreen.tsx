@@ -11,7 +11,7 @@ import type {ScreenProps} from '@/types/navigation';
 export const WelcomeScreen: FC<ScreenProps<'Welcome'>> = ({navigation}) => (
   <Page className="max-w-420 p-l">
     <View className="grow items-center justify-center gap-m">
-      <Image source={require('@/assets/icon.png')} alt="" style={{width: 120, height: 120, borderRadius: 28}} />
+      <Image source={require('@/assets/icon.png')} accessibilityLabel="" style={{width: 120, height: 120, borderRadius: 28}} />
       <Typography role="heading" variant="title" className="text-center">Activity Tracking Social</Typography>
       <Typography className="text-center text-muted">Every walk, ride and workout in one journal, and every route on one map.</Typography>
     </View>
