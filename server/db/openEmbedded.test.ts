@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import {mkdir, mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {setImmediate} from 'node:timers/promises';
 import {sql} from 'drizzle-orm';
 import {afterAll, afterEach, expect, test, vi} from 'vitest';
 import {openStores} from '../openStores';
@@ -36,6 +37,14 @@ test('each commit syncs the write-ahead log to disk', async () => {
   const logDir = join(dataDir, 'database', 'pg_wal');
   const logFiles = fs.readdirSync(logDir).map((name) => fs.statSync(join(logDir, name)).ino);
   expect(synced.filter((file) => logFiles.includes(file)).length).toBeGreaterThanOrEqual(5);
+});
+
+test('a queue of queries lets the event loop turn', async () => {
+  let answered = 0;
+  const queue = Promise.all(Array.from({length: 20}, () => db.execute(sql`select 1`).then(() => answered++)));
+  await setImmediate();
+  expect(answered).toBeLessThan(5);
+  await queue;
 });
 
 test('scheduled upkeep stops a much-updated table from growing', async () => {
