@@ -1,7 +1,7 @@
 import type {Area} from '../geo/fitView';
 import {overlaps} from './box';
 import {drawTile} from './drawTile';
-import type {PieceStore} from './PieceStore';
+import type {PieceStore, StoredRoute} from './PieceStore';
 import type {IsTimeUp, Route, RouteLine} from './route';
 import type {Shape} from './Shape';
 import {Tile} from './Tile';
@@ -17,19 +17,19 @@ let layerCount = 0;
 /** A fixed set of routes of one kind, drawn together. */
 export class Layer {
   private readonly id = `routes-${layerCount++}`;
-  private readonly pieces: number[] = [];
+  private readonly decoded: StoredRoute[] = [];
   private readonly root: Tile;
-  private decoded = 0;
 
   constructor(readonly kind: Route['type'], readonly shapes: readonly Shape[], store: PieceStore) {
-    this.root = new Tile(WORLD, 0, this.pieces, store);
+    this.root = new Tile(WORLD, 0, this.decoded, [], store);
   }
 
   /** Adds the layer's lines to the search; false if time ran out. */
   collect(search: LineSearch): boolean {
-    while (this.decoded < this.shapes.length) {
-      if (this.decoded % SHAPES_PER_STEP === 0 && search.isTimeUp()) return false;
-      this.shapes[this.decoded++]!.listPieces(this.pieces);
+    const {decoded, shapes} = this;
+    while (decoded.length < shapes.length) {
+      if (decoded.length % SHAPES_PER_STEP === 0 && search.isTimeUp()) return false;
+      decoded.push(shapes[decoded.length]!.decode());
     }
     return this.collectFrom(this.root, search);
   }

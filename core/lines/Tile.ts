@@ -1,13 +1,14 @@
 import type {Area} from '../geo/fitView';
 import type {PlacedLine} from './drawTile';
-import {BOTTOM, LEFT, type PieceStore, RIGHT, TOP} from './PieceStore';
+import type {PieceStore, Quarters, StoredRoute} from './PieceStore';
 import type {IsTimeUp} from './route';
 import {Sieve} from './Sieve';
 
 /** At this depth a cell is a few metres, about the error of GPS, so repeats of a street fall into the same few cells. */
 const STREET_DEPTH = 14;
 /** So few pieces are sieved quicker than they are shared out. */
-const FEW_PIECES = 256;
+const FEW_PIECES = 1024;
+const USUAL_PIECES_PER_ROUTE = 4;
 const PIECES_PER_STEP = 128;
 
 /** A square of the quadtree over one layer's routes. Everything in it is worked out when first needed, and kept. */
@@ -16,9 +17,17 @@ export class Tile {
   private quarters?: Tile[];
   private edges?: number[];
   private sieve?: Sieve;
+  private unsieved?: number[];
   private offered = 0;
 
-  constructor(readonly box: Area, readonly depth: number, private readonly pieces: readonly number[], private readonly store: PieceStore) {}
+  /** Routes that lie wholly inside come in one piece, which spares the wide tiles most of the sharing out. */
+  constructor(
+    readonly box: Area,
+    readonly depth: number,
+    private readonly routes: readonly StoredRoute[],
+    private readonly pieces: readonly number[],
+    private readonly store: PieceStore,
+  ) {}
 
   get isSplit(): boolean {
     return this.quarters !== undefined;
@@ -27,30 +36,30 @@ export class Tile {
   /** The quarters that any route passes near. */
   split(): Tile[] {
     if (this.quarters) return this.quarters;
-    const {left, top, right, bottom} = this.box;
+    const {box: {left, top, right, bottom}, routes, store} = this;
     const x = (left + right) / 2;
     const y = (top + bottom) / 2;
-    const {pieces, store: {numbers}} = this;
-    const [northWest, northEast, southWest, southEast]: [number[], number[], number[], number[]] = [[], [], [], []];
-    for (let index = 0; index < pieces.length; index++) {
-      const piece = pieces[index]!;
-      const isWest = numbers[piece + LEFT]! < x;
-      const isEast = numbers[piece + RIGHT]! >= x;
-      if (numbers[piece + TOP]! < y) {
-        if (isWest) northWest.push(piece);
-        if (isEast) northEast.push(piece);
-      }
-      if (numbers[piece + BOTTOM]! >= y) {
-        if (isWest) southWest.push(piece);
-        if (isEast) southEast.push(piece);
-      }
+    const whole: Quarters<StoredRoute> = [[], [], [], []];
+    const cut = this.pieces.slice();
+    for (let index = 0, count = routes.length; index < count; index++) {
+      const route = routes[index]!;
+      const isEast = route.left >= x;
+      const isSouth = route.top >= y;
+      if ((isEast || route.right < x) && (isSouth || route.bottom < y)) whole[(isSouth ? 2 : 0) + (isEast ? 1 : 0)]!.push(route);
+      else store.listPieces(route, cut);
     }
+    const pieces = store.shareOut(cut, x, y);
     return this.quarters = [
-      new Tile({left, top, right: x, bottom: y}, this.depth + 1, northWest, this.store),
-      new Tile({left: x, top, right, bottom: y}, this.depth + 1, northEast, this.store),
-      new Tile({left, top: y, right: x, bottom}, this.depth + 1, southWest, this.store),
-      new Tile({left: x, top: y, right, bottom}, this.depth + 1, southEast, this.store),
-    ].filter((quarter) => quarter.pieces.length);
+      {left, top, right: x, bottom: y},
+      {left: x, top, right, bottom: y},
+      {left, top: y, right: x, bottom},
+      {left: x, top: y, right, bottom},
+    ].map((box, index) => new Tile(box, this.depth + 1, whole[index]!, pieces[index]!, store)).filter((quarter) => quarter.size);
+  }
+
+  /** About how many pieces the tile holds. */
+  private get size(): number {
+    return this.pieces.length + USUAL_PIECES_PER_ROUTE * this.routes.length;
   }
 
   /**
@@ -59,18 +68,20 @@ export class Tile {
    */
   visibleEdges(isTimeUp: IsTimeUp): number[] | undefined {
     if (this.edges) return this.edges;
-    const isDone = this.depth >= STREET_DEPTH || this.pieces.length <= FEW_PIECES ? this.sievePieces(isTimeUp) : this.sieveQuarters(isTimeUp);
+    const isDone = this.depth >= STREET_DEPTH || this.size <= FEW_PIECES ? this.sievePieces(isTimeUp) : this.sieveQuarters(isTimeUp);
     if (!isDone) return undefined;
     this.edges = this.sieve?.kept ?? [];
-    this.sieve = undefined;
+    this.sieve = this.unsieved = undefined;
     return this.edges;
   }
 
   private sievePieces(isTimeUp: IsTimeUp): boolean {
     const sieve = this.sieve ??= new Sieve(this.box);
-    while (this.offered < this.pieces.length) {
+    const {store} = this;
+    const pieces = this.unsieved ??= this.routes.reduce((list, route) => store.listPieces(route, list), this.pieces.slice());
+    while (this.offered < pieces.length) {
       if (this.offered % PIECES_PER_STEP === 0 && isTimeUp()) return false;
-      sieve.offerPiece(this.store.numbers, this.pieces[this.offered++]!);
+      store.offer(pieces[this.offered++]!, sieve);
     }
     return true;
   }

@@ -4,15 +4,13 @@ export const overlaps = (a: Area, b: Area): boolean => a.left <= b.right && b.le
 
 export const spanOf = (box: Area): number => Math.max(box.right - box.left, box.bottom - box.top);
 
-/** Around the points whose coordinates are `xy[from]` up to but not including `xy[to]`, as x, y, x, y... */
-export function boxAround(xy: readonly number[], from: number, to: number): Area {
+export function boxAround(points: readonly {x: number; y: number}[]): Area {
   let left = Infinity;
   let top = Infinity;
   let right = -Infinity;
   let bottom = -Infinity;
-  for (let at = from; at < to; at += 2) {
-    const x = xy[at]!;
-    const y = xy[at + 1]!;
+  for (let index = 0; index < points.length; index++) {
+    const {x, y} = points[index]!;
     if (x < left) left = x;
     if (x > right) right = x;
     if (y < top) top = y;

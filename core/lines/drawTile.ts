@@ -19,11 +19,11 @@ export function drawTile(edges: readonly number[], tile: Area, kind: Route['type
   const cell = spanOf(tile) / GRID;
   const placed: PlacedLine[] = [];
   const place = (knots: Knot[]): void => {
-    const xy: number[] = [];
-    knots.forEach(({x, y}) => xy.push(tile.left + x * cell, tile.top + y * cell));
-    const box = boxAround(xy, 0, xy.length);
+    const {left, top, right, bottom} = boxAround(knots);
+    const box = {left: tile.left + left * cell, top: tile.top + top * cell, right: tile.left + right * cell, bottom: tile.top + bottom * cell};
     if (spanOf(box) < UNDER_PIN_CELLS * cell && knots.every(({reach}) => reach < UNDER_PIN_CELLS * cell)) return;
-    const points = knots.map((_, index) => ({lat: yToLat(xy[2 * index + 1]!), lng: xToLng(xy[2 * index]!)}));
+    // A tour passes most knots twice.
+    const points = knots.map((knot) => knot.position ??= {lat: yToLat(tile.top + knot.y * cell), lng: xToLng(tile.left + knot.x * cell)});
     placed.push({box, line: {id: `${tileId}/${placed.length}`, kind, points}});
   };
   for (const tour of edges.length ? tourKnots(joinEdges(edges), kind === 'saved') : []) {

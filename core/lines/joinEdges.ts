@@ -1,7 +1,11 @@
-import {cellAt, EDGE_FIELDS, forCellsAround, GRID, isCrowded, stepsAlong} from './tileGrid';
+import type {Position} from '../geo/position';
+import * as tileGrid from './tileGrid';
+
+// Read once: Metro makes each use of an import a call.
+const {EDGE_FIELDS, GRID, isCrowded, stepsAlong} = tileGrid;
 
 /** Where edges end or meet, in cells. `links` are the knots one edge away; `reach` is that of the largest route that ends an edge here. */
-export type Knot = {x: number; y: number; reach: number; visits: number; links: Knot[]; leader?: Knot};
+export type Knot = {x: number; y: number; reach: number; visits: number; links: Knot[]; leader?: Knot; position?: Position};
 
 /** Union-find: knots with the same leader are already joined. */
 function leaderOf(knot: Knot): Knot {
@@ -19,6 +23,17 @@ function unite(a: Knot, b: Knot): boolean {
   return first !== second;
 }
 
+/** Visits the square of cells up to `radius` from a cell. */
+function forCellsAround(cell: number, radius: number, visit: (cell: number) => void): void {
+  const x = cell % GRID;
+  const y = (cell - x) / GRID;
+  const lastX = Math.min(GRID - 1, x + radius);
+  const lastY = Math.min(GRID - 1, y + radius);
+  for (let row = Math.max(0, y - radius); row <= lastY; row++) {
+    for (let column = Math.max(0, x - radius); column <= lastX; column++) visit(row * GRID + column);
+  }
+}
+
 /** For each cell, one more than the number of an edge through it. Reused, as it is large and never needed between calls. */
 const edgeThrough = new Int32Array(GRID * GRID);
 
@@ -26,8 +41,9 @@ const edgeThrough = new Int32Array(GRID * GRID);
 export function joinEdges(edges: readonly number[]): Knot[] {
   const knots = new Map<number, Knot>();
   const knotAt = (x: number, y: number, reach: number): Knot => {
-    let knot = knots.get(cellAt(x, y));
-    if (!knot) knots.set(cellAt(x, y), knot = {x, y, reach, visits: 0, links: [], leader: undefined});
+    const cell = (y | 0) * GRID + (x | 0);
+    let knot = knots.get(cell);
+    if (!knot) knots.set(cell, knot = {x, y, reach, visits: 0, links: [], leader: undefined, position: undefined});
     if (reach > knot.reach) knot.reach = reach;
     knot.visits++;
     return knot;
@@ -58,7 +74,7 @@ export function joinEdges(edges: readonly number[]): Knot[] {
     const stepX = (stops[1]!.x - x) / steps;
     const stepY = (stops[1]!.y - y) / steps;
     for (let step = 0, met = 0; step <= steps; step++, x += stepX, y += stepY) {
-      const cell = cellAt(x, y);
+      const cell = (y | 0) * GRID + (x | 0);
       const through = edgeThrough[cell]!;
       if (!through) edgeThrough[cell] = edge + 1;
       else if (through !== met) tie(stops, cell);

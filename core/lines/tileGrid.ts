@@ -6,23 +6,10 @@ export const GRID = 256;
 /** Edges are flat lists of numbers: start x and y, end x and y (in cells from the tile's corner), and their route's reach. */
 export const EDGE_FIELDS = 5;
 
-export const cellAt = (x: number, y: number): number => (y | 0) * GRID + (x | 0);
-
 /** Past this many edges a tile is a tangle in which no one can follow a line, and it is drawn more loosely. */
 const CROWDED_EDGES = 2500;
 
 export const isCrowded = (edges: readonly number[]): boolean => edges.length > CROWDED_EDGES * EDGE_FIELDS;
-
-/** Visits the square of cells up to `radius` from a cell. */
-export function forCellsAround(cell: number, radius: number, visit: (cell: number) => void): void {
-  const x = cell % GRID;
-  const y = (cell - x) / GRID;
-  const lastX = Math.min(GRID - 1, x + radius);
-  const lastY = Math.min(GRID - 1, y + radius);
-  for (let row = Math.max(0, y - radius); row <= lastY; row++) {
-    for (let column = Math.max(0, x - radius); column <= lastX; column++) visit(row * GRID + column);
-  }
-}
 
 /** How many equal steps take an edge through its cells without a jump of more than `cells`. */
 export function stepsAlong(dx: number, dy: number, cells: number): number {

@@ -8,7 +8,9 @@ function tourFrom(start: Knot, mayRetrace: boolean): Knot[] {
   for (let here: Knot | undefined = start; here;) {
     const next: Knot | undefined = here.links.pop();
     if (next) {
-      next.links.splice(next.links.indexOf(here), 1);
+      const {links} = next;
+      links[links.indexOf(here)] = links[links.length - 1]!;
+      links.pop();
       if (mayRetrace) wayBack.push(here);
       neededLength = tour.push(here = next);
     } else if ((here = wayBack.pop())) {
