@@ -1,4 +1,4 @@
-// The product in a data folder of its own, with one generated member.
+// The product in a data folder of its own, with a generated member and a few more to follow.
 import {memberIdOfCredentials, registerMember} from '@journal/server/accounts/passwords';
 import {editAccount} from '@journal/server/accounts/accountQueries';
 import {importEntries} from '@journal/server/entries/importEntries';
@@ -6,6 +6,7 @@ import type {OpenStores} from '@journal/server/openStores';
 import {runServer} from '@journal/server/runServer';
 import {readSettings} from '@journal/server/settings';
 import {runCommand} from '@journal/server/StartupError';
+import {addSampleMembers} from './demo/addSampleMembers';
 import {generateHistory} from './demo/generateHistory';
 
 const DEMO_DIR = 'demo-data';
@@ -20,6 +21,7 @@ async function seedOnce({db, files, tidy}: OpenStores): Promise<void> {
     const memberId = await registerMember(tx, SIGN_IN);
     await editAccount({db: tx, files}, memberId, {displayName: 'Demo member', onboardingDone: true, tourDone: true, menuGolf: true});
     await importEntries(tx, memberId, generateHistory({outings: OUTINGS}));
+    await addSampleMembers({db: tx, files}, memberId);
   });
   await tidy?.();
 }

@@ -41,6 +41,12 @@ export const editAccountOf = (serverUrl: string, {token}: TestMember, edit: obje
 export const saveFavouriteOf = (serverUrl: string, {token}: TestMember, place: object) =>
   post(`${serverUrl}/api/favourites`, place, {token});
 
+export const followAs = (serverUrl: string, {token}: TestMember, followee: {id: string}) =>
+  post(`${serverUrl}/api/follows/${followee.id}`, {}, {method: 'PUT', token});
+
+export const reactAs = (serverUrl: string, {token}: TestMember, entry: {id: string}, kind: string) =>
+  post(`${serverUrl}/api/entries/${entry.id}/reaction`, {kind}, {method: 'PUT', token});
+
 export const setFault = (serverUrl: string, fault: Fault) => post(`${serverUrl}/testing/faults`, fault);
 
 /** Also lets go of the calls that a slow fault is holding. */

@@ -33,7 +33,7 @@ export const FeedTab: FC<BottomTabScreenProps<TabParams, 'Feed'>> = ({navigation
       onRefresh={refresh}
       whenEmpty={(
         <>
-          <Notice icon="account-multiple-outline" title="Your feed is empty" message="Follow people to see their public entries here." />
+          <Notice icon="account-multiple-outline" title="Your feed is empty" message="Follow people to see their entries." />
           <PeopleList />
         </>
       )}

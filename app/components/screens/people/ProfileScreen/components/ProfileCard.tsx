@@ -29,8 +29,8 @@ export const ProfileCard: FC<{id: string; profile: Profile | undefined}> = ({id,
         </View>
       </View>
       {isOwn ? (
-        <View className="-mb-s flex-row flex-wrap items-center justify-between gap-x-m border-t border-line pt-xs">
-          <Typography variant="caption">This is what others see.</Typography>
+        <View className="-mb-s flex-row items-center gap-m border-t border-line pt-xs">
+          <Typography variant="caption" className="flex-1">This is what others see.</Typography>
           <TextButton icon="account-search-outline" label="Find people" onPress={() => navigation.navigate('FindPeople')} />
         </View>
       ) : profile ? <FollowControl person={profile} /> : <View className="h-48 rounded-control bg-well" />}
