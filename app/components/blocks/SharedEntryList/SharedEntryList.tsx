@@ -30,6 +30,8 @@ export const SharedEntryList: FC<SharedEntryListProps> = ({ref, pages, onRefresh
       renderItem={renderCard}
       initialNumToRender={3}
       windowSize={7}
+      // In screens. Without it, the next page waits until the last 2 px.
+      onEndReachedThreshold={2}
       onEndReached={() => pages.tail === 'more' && pages.loadMore()}
       refreshing={pages.isRefreshing}
       onRefresh={onRefresh}
