@@ -6,9 +6,9 @@ import {furnish} from '@journal/server/testing/furnish';
 import {signUpNewcomer} from '@journal/server/testing/testApi';
 import {expectAccessible} from './support/expectAccessible';
 import {installGps, playFixes} from './support/fakeGps';
-import {test} from './support/fixtures';
+import {expect, test} from './support/fixtures';
 import {startOuting} from './support/recordingSteps';
-import {fillSignIn, openTab, signIn, tap} from './support/steps';
+import {fillSignIn, openTab, signIn, startEntry, tap} from './support/steps';
 import {restingView} from './support/webMap';
 
 /** Checks the screen that holds this text, in light and in dark. */
@@ -88,13 +88,14 @@ test('axe passes people and settings', async ({page, serverUrl}) => {
   await audit(page, MASCOT.name);
 });
 
-test('axe passes the forms and recording', async ({page, member}) => {
+test('axe passes the forms and recording', async ({page, member, context}) => {
+  await context.grantPermissions([]);
   await signIn(page, member);
   await auditLinks(page, {
     '/new/photo': 'Note',
     '/new/shave': 'Area',
     '/new/poker': 'Board',
-    '/tracking/walk': /^Start/,
+    '/tracking/walk': 'Location is off',
   });
   await installGps(page);
   await page.goto('/journal');
@@ -110,4 +111,20 @@ test('axe passes the forms and recording', async ({page, member}) => {
   await page.goto('/tracking/walk');
   await tap(page, 'Finish');
   await audit(page, 'Save');
+});
+
+test('the header follows the system to dark, and no screen asks for the scheme, which would swallow a change', async ({page, member}) => {
+  await signIn(page, member);
+  await page.evaluate(() => {
+    const {get} = Object.getOwnPropertyDescriptor(MediaQueryList.prototype, 'matches');
+    window.asked = [];
+    Object.defineProperty(MediaQueryList.prototype, 'matches', {get() {
+      window.asked.push(this.media);
+      return get.call(this);
+    }});
+  });
+  await startEntry(page, 'Shave');
+  await page.emulateMedia({colorScheme: 'dark'});
+  await expect(page.getByRole('heading', {name: 'Shave'})).toHaveCSS('color', 'rgb(245, 245, 245)');
+  expect(await page.evaluate(() => window.asked)).not.toContain('(prefers-color-scheme: dark)');
 });

@@ -3,8 +3,9 @@ import type {Position} from '@journal/core/geo/position';
 import {decodeLine} from '@journal/core/lines/decodeLine';
 import {sketchPath} from '@journal/core/lines/sketchPath';
 import {type FC, useMemo, useState} from 'react';
-import {type LayoutChangeEvent, useColorScheme, View} from 'react-native';
+import {type LayoutChangeEvent, View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
+import {useIsDark} from '@/hooks/useIsDark';
 import {usePalette} from '@/hooks/usePalette';
 
 type Props = {type: GpsType | 'saved'} & (
@@ -18,7 +19,7 @@ const USUAL_SIZE = {width: 330, height: 180};
 /** A path with no map under it. It fills its parent. The start is a ring and the end a dot. */
 export const RouteSketch: FC<Props> = ({type, segments, line}) => {
   const palette = usePalette();
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
   const [size, setSize] = useState(USUAL_SIZE);
   const sketch = useMemo(() => sketchPath(segments ?? decodeLine(line), size), [segments, line, size]);
   const color = type === 'saved' ? palette.muted : ENTRY_KINDS[type][isDark ? 'glow' : 'color'];

@@ -1,17 +1,18 @@
 import {PROVIDER_NAMES} from '@journal/core/members/socialSignIn';
 import {AppleAuthenticationButton, AppleAuthenticationButtonStyle, AppleAuthenticationButtonType} from 'expo-apple-authentication';
 import type {FC} from 'react';
-import {ActivityIndicator, useColorScheme, View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 import {Icon} from '@/components/blocks/Icon/Icon';
 import {Tappable} from '@/components/blocks/Tappable/Tappable';
 import {Typography} from '@/components/blocks/Typography/Typography';
+import {useIsDark} from '@/hooks/useIsDark';
 import {usePalette} from '@/hooks/usePalette';
 import type {WayToAsk} from '@/utils/askProvider/wayToAsk';
 import {GoogleMark} from './GoogleMark';
 
 export const ProviderButton: FC<{way: WayToAsk; isBusy: boolean; onPress: () => void}> = ({way, isBusy, onPress}) => {
   const palette = usePalette();
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
   const label = `Continue with ${PROVIDER_NAMES[way.provider]}`;
   const mark = way.provider === 'google' ? <GoogleMark /> : <Icon name="apple" />;
 
