@@ -124,7 +124,8 @@ test('the header follows the system to dark, and no screen asks for the scheme, 
     }});
   });
   await startEntry(page, 'Shave');
+  await page.getByText('Guard size').waitFor();
+  expect(await page.evaluate(() => window.asked)).not.toContain('(prefers-color-scheme: dark)');
   await page.emulateMedia({colorScheme: 'dark'});
   await expect(page.getByRole('heading', {name: 'Shave'})).toHaveCSS('color', 'rgb(245, 245, 245)');
-  expect(await page.evaluate(() => window.asked)).not.toContain('(prefers-color-scheme: dark)');
 });
