@@ -15,7 +15,7 @@ const OWNER_ONLY = 0o600;
 export async function writeArchive(path: string, fill: (add: AddFile) => Promise<void>): Promise<void> {
   const tar = pack();
   const add: AddFile = (name, content) => new Promise((resolve, reject) => {
-    tar.entry({name, mode: OWNER_ONLY}, content, (error) => error ? reject(error) : resolve());
+    tar.entry({name, mode: OWNER_ONLY}, content, (error) => error ? reject(error) : resolve()).on('error', reject);
   });
   // Most of the bytes are photos, which no level shrinks.
   const writing = pipeline(tar, createGzip({level: 1}), createWriteStream(path, {mode: OWNER_ONLY, flush: true}));

@@ -1,4 +1,5 @@
-import {randomUUID} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
+import {existsSync} from 'node:fs';
 import {mkdtemp, readdir, readFile, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -153,6 +154,10 @@ test('a backup never replaces a file, and one that fails leaves none', async () 
   vi.spyOn(source.files, 'readIfPresent').mockRejectedValueOnce(new Error('The disk failed'));
   await expect(writeBackup(source, newPath())).rejects.toThrow('The disk failed');
   expect(await readdir(folder)).toEqual(before);
+});
+
+test.runIf(existsSync('/dev/full'))('a full disk fails the backup, not the process', async () => {
+  await expect(writeArchive('/dev/full', (add) => add('noise', randomBytes(4_000_000)))).rejects.toThrow('no space left');
 });
 
 test('entries that come and go during a backup are whole or absent, photos included', async () => {
