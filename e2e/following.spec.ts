@@ -12,7 +12,7 @@ async function openFeed(page, member) {
 }
 
 for (const {when, hoursAgoOfC, order} of FEEDS_OF_TWO) {
-  test(`acceptance check 10: page one has C's entries when they are ${when}, and scrolling loads the rest`, async ({page, serverUrl}) => {
+  test(`acceptance 10: page one has C's entries when they are ${when}, and scrolling loads the rest`, async ({page, serverUrl}) => {
     // A card is nearly as tall as this window, so scrolling to the last one does not reach the list's end.
     await page.setViewportSize({width: 1280, height: 800});
     const pages = [];

@@ -42,7 +42,7 @@ async function logShave(page) {
   await page.getByRole('button', {name: 'Save', exact: true}).dblclick();
 }
 
-test('three sets of squats outlive reloads, total 30 reps, and put Squat first next time', async ({page, member, serverUrl}) => {
+test('acceptance 4 and 5: three sets of squats outlive reloads, total 30 reps, and put Squat first next time', async ({page, member, serverUrl}) => {
   await seedEntries(serverUrl, member, [gymSession('Bench press')]);
   await signIn(page, member);
   await startExercise(page, 'Squat', '60');
@@ -64,7 +64,7 @@ test('three sets of squats outlive reloads, total 30 reps, and put Squat first n
   await expect(page.getByRole('dialog').getByRole('button', {name: /Other/})).toHaveText([/Squat/, /Bench press/]);
 });
 
-test('As Ks Qs Js Ts is a royal flush, and the ace cannot be picked again', async ({page, member}) => {
+test('acceptance 6: As Ks Qs Js Ts is a royal flush, and the ace cannot be picked again', async ({page, member}) => {
   await signIn(page, member);
   await startEntry(page, 'Poker');
   for (const card of ROYAL_FLUSH) await tap(page, card);
@@ -74,7 +74,7 @@ test('As Ks Qs Js Ts is a royal flush, and the ace cannot be picked again', asyn
   await expectAccessible(page);
 });
 
-test('with location denied, a shave is saved, and once on a double tap', async ({page, member, serverUrl, context}) => {
+test('acceptance 12: with location denied, a shave is saved, and once on a double tap', async ({page, member, serverUrl, context}) => {
   await context.grantPermissions([]);
   await signIn(page, member);
   await startEntry(page, 'Walk');
@@ -89,7 +89,7 @@ test('with location denied, a shave is saved, and once on a double tap', async (
 test.describe('in Brisbane', () => {
   test.use({timezoneId: 'Australia/Brisbane'});
 
-  test('a saved route becomes a 45-minute ride at 9:00 yesterday, with its path and dot', async ({page, member, serverUrl}) => {
+  test('acceptance 8: a saved route becomes a 45-minute ride at 9:00 yesterday, with its path and dot', async ({page, member, serverUrl}) => {
     const walk = pastEntry({type: 'walk', points: fixesNorth(400, Date.parse(LAST_MAY))});
     await seedEntries(serverUrl, member, [walk]);
     await signIn(page, member);

@@ -10,7 +10,7 @@ test.use({timezoneId: 'UTC'});
 const note = (page) => page.getByRole('textbox', {name: 'Note'});
 
 for (const {name, starts} of FIVE_STARTS) {
-  test(`five starts ${name} are one pin labelled 5, and a tap shows five pins`, async ({page, serverUrl, member}) => {
+  test(`acceptance 7: five starts ${name} are one pin labelled 5, and a tap shows five pins`, async ({page, serverUrl, member}) => {
     await openMap({page, serverUrl, member}, starts);
     await expect(mapPins(page)).toHaveText(['5']);
     await tap(page, '5 activities: 3 walks, 2 runs');

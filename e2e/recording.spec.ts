@@ -5,7 +5,7 @@ import {installGps, playFixes, skipMinutes} from './support/fakeGps';
 import {expect, test} from './support/fixtures';
 import {finishAndSave, startOuting} from './support/recordingSteps';
 
-test('a 200 m walk with a tag becomes an entry with a route image and a tag pin', async ({page, member, serverUrl}) => {
+test('acceptance 3: a 200 m walk with a tag becomes an entry with a route image and a tag pin', async ({page, member, serverUrl}) => {
   await installGps(page);
   await signIn(page, member);
   await startOuting(page, 'Walk');
@@ -33,7 +33,7 @@ test('a 200 m walk with a tag becomes an entry with a route image and a tag pin'
   await expect(page.getByRole('dialog', {name: 'Old <b>oak</b>'}).locator('img')).toBeVisible();
 });
 
-test('a run saved with no network is pending, and uploads when the network returns', async ({page, member, serverUrl, context}) => {
+test('acceptance 11: a run saved with no network is pending, and uploads when the network returns', async ({page, member, serverUrl, context}) => {
   await installGps(page);
   await signIn(page, member);
   await context.setOffline(true);
@@ -48,7 +48,7 @@ test('a run saved with no network is pending, and uploads when the network retur
   expect(await uploadedEntries(serverUrl, member)).toMatchObject([{type: 'run', distanceM: expect.closeTo(300, 1)}]);
 });
 
-test('with location denied, tracking says how to allow it', async ({page, member, context}) => {
+test('acceptance 12: with location denied, tracking says how to allow it', async ({page, member, context}) => {
   await context.grantPermissions([]);
   await signIn(page, member);
   await startEntry(page, 'Walk');

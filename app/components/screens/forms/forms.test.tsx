@@ -18,7 +18,7 @@ async function openForm(kind) {
   return (entries) => waitFor(async () => expect(await uploadedEntries(SERVER_URL, member)).toMatchObject(entries));
 }
 
-test('As Ks Qs Js Ts is a royal flush, the ace cannot be picked again, and the card expands', async () => {
+test('acceptance 6: As Ks Qs Js Ts is a royal flush, the ace cannot be picked again, and the card expands', async () => {
   const expectUploaded = await openForm('Poker');
   await tap('Ace of spades');
   await tap('King of spades');
@@ -38,7 +38,7 @@ test('As Ks Qs Js Ts is a royal flush, the ace cannot be picked again, and the c
   await expectUploaded([{poker: {hole: ['As', 'Ks'], board: ['Qs', 'Js', 'Ts'], streets: 'flop', outcome: 'win', amount: 25.5}}]);
 });
 
-test('with location denied a shave is saved, once on a double tap, and not in the future', async () => {
+test('acceptance 12: with location denied a shave is saved, once on a double tap, and not in the future', async () => {
   phoneLocation.foreground = 'denied';
   const expectUploaded = await openForm('Shave');
   await fill('Area', ' Beard ');

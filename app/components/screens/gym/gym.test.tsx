@@ -22,7 +22,7 @@ async function addSet(label) {
   await screen.findByLabelText(label);
 }
 
-test('three sets of squats outlive a kill after each, total 30 reps, and put Squat first next time', async () => {
+test('acceptance 4 and 5: three sets of squats outlive a kill after each, total 30 reps, and put Squat first next time', async () => {
   const member = await signUp(SERVER_URL);
   await seedEntries(SERVER_URL, member, [sampleGymSession('Bench press')]);
   await launchSignedIn(member);

@@ -14,7 +14,7 @@ const loadedNotes = () => list().props.data.map(({note}) => note);
 const scrollToEnd = () => act(async () => fireEvent(list(), 'endReached'));
 const pullToRefresh = () => act(async () => fireEvent(list(), 'refresh'));
 
-test.each(FEEDS_OF_TWO)('acceptance check 10: page one has C\'s entries when they are $when, and more follow', async ({hoursAgoOfC, order}) => {
+test.each(FEEDS_OF_TWO)('acceptance 10: page one has C\'s entries when they are $when, and more follow', async ({hoursAgoOfC, order}) => {
   await launchSignedIn(await signUpReaderOfTwo(SERVER_URL, hoursAgoOfC));
   await openTab('Feed');
   expect(await screen.findByText('B1')).toBeOnTheScreen();

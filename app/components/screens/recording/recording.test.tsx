@@ -35,7 +35,7 @@ async function record(label, metres) {
   await act(() => walk(metres));
 }
 
-test('a 200 m walk with a tag becomes an entry with a route image and a tag pin', async () => {
+test('acceptance 3: a 200 m walk with a tag becomes an entry with a route image and a tag pin', async () => {
   await record('Walk', 100);
   expect(phoneLocation.prompts).toEqual(['foreground', 'background']);
   await tap('Drop a tag');
@@ -65,7 +65,7 @@ test('a 200 m walk with a tag becomes an entry with a route image and a tag pin'
   expect(await screen.findByRole('heading', {name: 'Old oak'})).toBeOnTheScreen();
 });
 
-test('a run saved with no network is pending, and uploads when the network returns', async () => {
+test('acceptance 11: a run saved with no network is pending, and uploads when the network returns', async () => {
   await act(async () => phone.setOnline(false));
   await record('Run', 300);
   await tap('Finish');
@@ -78,7 +78,7 @@ test('a run saved with no network is pending, and uploads when the network retur
   expect(await uploaded()).toMatchObject([{type: 'run', distanceM: expect.closeTo(300)}]);
 });
 
-test('with location denied, tracking offers the settings, and notices the change on return', async () => {
+test('acceptance 12: with location denied, tracking offers the settings, and notices the change on return', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   phoneLocation.answers.foreground = 'denied';
   await choose('Walk');

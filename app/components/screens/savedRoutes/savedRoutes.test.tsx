@@ -21,7 +21,7 @@ async function saveRiverLoop() {
   return member;
 }
 
-test('a saved route becomes a 45-minute ride at 9:00 yesterday, with its path and a dot that shows its day', async () => {
+test('acceptance 8: a saved route becomes a 45-minute ride at 9:00 yesterday, with its path and a dot that shows its day', async () => {
   const member = await saveRiverLoop();
   const start = setHours(startOfYesterday(), 9);
   await tap('Convert River loop to an activity');

@@ -13,7 +13,7 @@ const FIVE_RUNS = '5 activities: 5 runs';
 const rows = () => screen.getAllByRole('button', {name: /Run at/});
 const fixAt = (position) => [{...position, t: Date.now(), accuracyM: 5}];
 
-test.each(FIVE_STARTS)('five starts $name are one pin labelled 5, and a tap shows five pins', async ({starts}) => {
+test.each(FIVE_STARTS)('acceptance 7: five starts $name are one pin labelled 5, and a tap shows five pins', async ({starts}) => {
   await openMap(starts);
   expect(pinLabels()).toEqual(['5 activities: 3 walks, 2 runs']);
   expect(within(screen.getByTestId('native-marker')).getByText('5', {includeHiddenElements: true})).toBeTruthy();
