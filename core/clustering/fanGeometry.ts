@@ -11,7 +11,7 @@ export const centreOf = (points: readonly ScreenPoint[]): ScreenPoint => ({
   y: points.reduce((sum, {y}) => sum + y, 0) / points.length,
 });
 
-export function gapToLeaderPx(point: ScreenPoint, {origin, tip}: Leader): number {
+function gapToLeaderPx(point: ScreenPoint, {origin, tip}: Leader): number {
   const [dx, dy] = [tip.x - origin.x, tip.y - origin.y];
   const along = Math.max(0, Math.min(1, ((point.x - origin.x) * dx + (point.y - origin.y) * dy) / (dx * dx + dy * dy) || 0));
   return gapPx(point, {x: origin.x + along * dx, y: origin.y + along * dy});

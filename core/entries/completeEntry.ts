@@ -4,7 +4,7 @@ import {measureTrack} from '../tracking/measureTrack';
 import {splitAtPauses} from '../tracking/splitAtPauses';
 import type {EntrySummary, FullEntry, NewEntry} from './entrySchemas';
 
-export function summarizeEntry(entry: FullEntry): EntrySummary {
+function summarizeEntry(entry: FullEntry): EntrySummary {
   if (!('points' in entry)) return entry;
   const {points, tags, ...summary} = entry;
   return summary;

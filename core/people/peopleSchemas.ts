@@ -29,6 +29,5 @@ export type Profile = z.infer<typeof profileSchema>;
 export type ReactionKind = z.infer<typeof reactionKindSchema>;
 export type Reactions = z.infer<typeof reactionsSchema>;
 export type Byline = z.infer<typeof bylineSchema>;
-export type SharedSummary = z.infer<typeof sharedSummarySchema>;
 export type SharedEntry = z.infer<typeof sharedEntrySchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;

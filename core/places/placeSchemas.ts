@@ -28,5 +28,4 @@ export type Place = z.infer<typeof placeSchema>;
 export type City = z.infer<typeof citySchema>;
 export type Favourite = z.infer<typeof favouriteSchema>;
 export type NewFavourite = z.infer<typeof newFavouriteSchema>;
-export type FoundPlaces = z.infer<typeof foundPlacesSchema>;
 export type CityRank = z.infer<typeof cityRankSchema>;

@@ -1,4 +1,4 @@
-import type {Dice} from './Dice';
+import type {Dice} from '@journal/core/testing/Dice';
 import {isInOval, metresApart, type Oval, type Spot, spotInOval} from './ground';
 
 export type TownPlan = {

@@ -1,7 +1,7 @@
 import type {GpsType} from '@journal/core/entries/entryKinds';
 import type {NewEntry} from '@journal/core/entries/entrySchemas';
 import {addMinutes, startOfDay, subDays} from 'date-fns';
-import {Dice} from './Dice';
+import {Dice} from '@journal/core/testing/Dice';
 import {type EntryBasics, indoorEntry} from './indoorEntry';
 import {type Habit, planHomeHabits, planTripHabits} from './planHabits';
 import {recordCourse} from './recordCourse';

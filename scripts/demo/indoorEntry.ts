@@ -1,7 +1,7 @@
 import type {NewEntry} from '@journal/core/entries/entrySchemas';
 import type {GymSet} from '@journal/core/gym/gymSchemas';
 import {earliestStreet, OUTCOMES} from '@journal/core/poker/pokerHandSchema';
-import type {Dice} from './Dice';
+import type {Dice} from '@journal/core/testing/Dice';
 
 export type EntryBasics = Pick<NewEntry, 'id' | 'startedAt' | 'isPublic' | 'note'>;
 

@@ -1,6 +1,6 @@
 import TinyQueue from 'tinyqueue';
 import {type Junction, nearestJunction, SHORE_EFFORT, type Streets} from './buildStreets';
-import type {Dice} from './Dice';
+import type {Dice} from '@journal/core/testing/Dice';
 import {metresApart, type Oval, type Spot, spotFrom, spotInOval} from './ground';
 
 const RETREAD_EFFORT = 3;

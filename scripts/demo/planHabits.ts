@@ -1,7 +1,7 @@
 import type {GpsType} from '@journal/core/entries/entryKinds';
 import type {Position} from '@journal/core/geo/position';
 import {buildStreets, nearestJunction, type Streets} from './buildStreets';
-import type {Dice} from './Dice';
+import type {Dice} from '@journal/core/testing/Dice';
 import type {Spot} from './ground';
 import {planGolfRound, planLap, planPaddle, planStreetCourse} from './planCourse';
 

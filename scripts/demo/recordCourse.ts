@@ -1,6 +1,6 @@
 import type {RoutePoint} from '@journal/core/entries/entrySchemas';
 import type {Position} from '@journal/core/geo/position';
-import type {Dice} from './Dice';
+import type {Dice} from '@journal/core/testing/Dice';
 import {metresApart, positionOf, type Spot, spotBetween} from './ground';
 
 const GPS_ERROR_M = 2.5;

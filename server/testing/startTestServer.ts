@@ -43,5 +43,3 @@ export async function startTestServer({port = 0, openDatabase = openEmptyDatabas
 
   return {url, app, db, files, mediaDir, stop};
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {setImmediate as tick} from 'node:timers/promises';
 import type {FastifyInstance} from 'fastify';
-import {Dice} from '../../../scripts/demo/Dice';
+import {Dice} from '@journal/core/testing/Dice';
 import {TestDevice} from '../TestDevice';
 import {actAsMember, POINT_COUNT} from './actAsMember';
 import {Ledger} from './Ledger';

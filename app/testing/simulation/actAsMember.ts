@@ -1,4 +1,4 @@
-import type {Dice} from '../../../scripts/demo/Dice';
+import type {Dice} from '@journal/core/testing/Dice';
 import {sampleGymSession, sampleWalk} from '../sampleEntries';
 import type {TestDevice} from '../TestDevice';
 import type {Ledger} from './Ledger';

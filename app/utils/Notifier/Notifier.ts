@@ -1,4 +1,4 @@
-export type Notice = {id: string; title: string; body: string; at: number};
+type Notice = {id: string; title: string; body: string; at: number};
 
 /** Local notifications. Scheduling an id again replaces its notice. */
 export type Notifier = {

@@ -20,7 +20,7 @@ export function pixelsBetween(a: Position, b: Position, zoom: number): number {
   return Math.hypot(x, y);
 }
 
-export const wholeWorld = (zoom: number): Viewport => ({lat: 0, lng: 0, zoom, width: worldWidthPx(zoom), height: worldWidthPx(zoom)});
+const wholeWorld = (zoom: number): Viewport => ({lat: 0, lng: 0, zoom, width: worldWidthPx(zoom), height: worldWidthPx(zoom)});
 
 export const allPins = (index: PinIndex, zoom: number): Pin[] => index.pinsIn(wholeWorld(zoom)).sort((a, b) => a.id < b.id ? -1 : 1);
 

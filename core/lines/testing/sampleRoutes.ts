@@ -1,4 +1,4 @@
-import {Dice} from '../../../scripts/demo/Dice';
+import {Dice} from '../../testing/Dice';
 import {generateHistory} from '../../../scripts/demo/generateHistory';
 import {completeEntry} from '../../entries/completeEntry';
 import type {GpsSummary} from '../../entries/entrySchemas';

@@ -3,7 +3,7 @@ import {groupByMonth} from '@journal/core/mapView/groupByMonth';
 import type {Listing} from '@journal/core/mapView/listingOf';
 import type {SavedRoute} from '@journal/core/savedRoutes/savedRouteSchemas';
 
-export type Heading = {id: string; count: number};
+type Heading = {id: string; count: number};
 
 export type ListRow = {content: Heading | GpsSummary | SavedRoute; index: number; offset: number; length: number};
 
