@@ -9,6 +9,8 @@ const LOW = 1e-6;
 const HIGH = GRID - LOW;
 /** Nearly all edges are repeats, so they are probed this many cells apart; only kept ones are inked cell by cell. */
 const PROBE_CELLS = 4;
+/** Close up, edges and ink are both long and straight: an edge that meets ink this often, evenly, runs along it. */
+const MOST_PROBES = 10;
 /** Each row of ink has a spare cell, so that a wide stroke at one side does not come out at the other. */
 const ROW = GRID + 1;
 
@@ -22,6 +24,7 @@ function addsInk(ink: Uint8Array, ax: number, ay: number, bx: number, by: number
   const across = bx > ax ? bx - ax : ax - bx;
   const down = by > ay ? by - ay : ay - by;
   let probes = (across > down ? across : down) / PROBE_CELLS | 0;
+  if (probes > MOST_PROBES) probes = MOST_PROBES;
   const stepX = (bx - ax) / (probes + 1);
   const stepY = (by - ay) / (probes + 1);
   for (let x = ax + stepX, y = ay + stepY, row = ROW; probes > 0; probes--, x += stepX, y += stepY) {
