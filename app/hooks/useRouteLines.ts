@@ -4,9 +4,9 @@ import type {RouteIndex} from '@journal/core/lines/RouteIndex';
 import {useEffect, useRef, useState} from 'react';
 
 const NONE: RouteLine[] = [];
-/** The first slice shares its frame with the pins; later ones have a frame to themselves. */
-const FIRST_SLICE_MS = 3;
-const LATER_SLICE_MS = 6;
+/** The first slice shares its frame with the pins; any slice may run over by the joining of one tile. */
+const FIRST_SLICE_MS = 1;
+const LATER_SLICE_MS = 3;
 /** Until the first lines are up, getting them matters more than a smooth frame. */
 const OPENING_SLICE_MS = 30;
 

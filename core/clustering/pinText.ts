@@ -1,4 +1,4 @@
-import {ENTRY_KINDS, ENTRY_TYPES} from '../entries/entryKinds';
+import {ENTRY_KINDS, ENTRY_TYPES, type EntryType} from '../entries/entryKinds';
 import {formatCount} from '../format/formatCount';
 import type {Pin} from './pinTypes';
 
@@ -10,10 +10,8 @@ export function pinCountText(count: number): string {
 
 /** What a screen reader says: "Walk", or "5 activities: 3 walks, 2 runs" with the commonest kind first. */
 export function spokenPinLabel({count, typeCounts}: Pick<Pin, 'count' | 'typeCounts'>): string {
-  const kinds = ENTRY_TYPES
-    .map((type, rank) => ({...ENTRY_KINDS[type], rank, share: typeCounts[type] ?? 0}))
-    .filter(({share}) => share > 0)
-    .sort((a, b) => b.share - a.share || a.rank - b.rank);
-  if (count === 1) return kinds[0]!.label;
-  return `${formatCount(count, 'activity', 'activities')}: ${kinds.map(({share, noun}) => formatCount(share, noun)).join(', ')}`;
+  const shareOf = (type: EntryType): number => typeCounts[type] ?? 0;
+  const types = ENTRY_TYPES.filter(shareOf).sort((a, b) => shareOf(b) - shareOf(a) || ENTRY_TYPES.indexOf(a) - ENTRY_TYPES.indexOf(b));
+  if (count === 1) return ENTRY_KINDS[types[0]!].label;
+  return `${formatCount(count, 'activity', 'activities')}: ${types.map((type) => formatCount(shareOf(type), ENTRY_KINDS[type].noun)).join(', ')}`;
 }

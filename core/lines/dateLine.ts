@@ -1,11 +1,14 @@
 import {latToY, yToLat} from '../geo/mercator';
 import type {Position} from '../geo/position';
 
-/** Lets longitudes run on past ±180, across pauses too, so that a path over the date line is in one piece. For images, bounds and the web map. */
+/** The copy of a longitude, some whole turns away, that is nearest to another. */
+export const lngNear = (lng: number, other: number): number => lng + 360 * Math.round((other - lng) / 360);
+
+/** Lets longitudes run on past ±180, across pauses too, so that a path over the date line is in one piece. For images and bounds. */
 export function unwrapSegments(segments: readonly (readonly Position[])[]): Position[][] {
   let previousLng: number | undefined;
   return segments.map((segment) => segment.map(({lat, lng}) => {
-    previousLng = lng + 360 * Math.round(((previousLng ?? lng) - lng) / 360);
+    previousLng = lngNear(lng, previousLng ?? lng);
     return {lat, lng: previousLng};
   }));
 }

@@ -1,18 +1,13 @@
 import {pinCountText} from '@journal/core/clustering/pinText';
 import {type FC, use} from 'react';
-import {Text, View} from 'react-native';
-import Svg, {Circle} from 'react-native-svg';
 import {colorOfKind} from '@/components/blocks/MapSurface/utils/lookOfLine';
 import {MAP_COLORS} from '@/components/blocks/MapSurface/utils/mapColors';
 import {MapStyleContext} from '@/components/blocks/MapSurface/utils/MapStyleContext';
+import {Dial} from './components/Dial/Dial';
+import {TURN} from './components/Dial/dialLook';
 import {ringArcs, type TypeCounts} from './ringArcs';
 
-const SIZE = 38;
-const RING_WIDTH = 4;
-const RADIUS = 15.5;
-const TURN = 2 * Math.PI * RADIUS;
-const EDGE = '0 0 1px #00000080';
-const GAP = 1.5;
+const GAP = 1.5 / TURN;
 const FONT_SIZES = [17, 16, 14, 12];
 
 type ClusterPinProps = {count: number; typeCounts: TypeCounts; isChosen?: boolean};
@@ -26,24 +21,12 @@ export const ClusterPin: FC<ClusterPinProps> = ({count, typeCounts, isChosen = f
   const text = pinCountText(count);
 
   return (
-    <View className="items-center justify-center rounded-full" style={{width: SIZE, height: SIZE, backgroundColor: pin, boxShadow: EDGE}}>
-      <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`} style={{position: 'absolute'}}>
-        {isChosen && <Circle r={RADIUS - RING_WIDTH / 2 - 1} fill={ink} />}
-        {arcs.map(({type, start, share}) => (
-          <Circle
-            key={type}
-            r={RADIUS}
-            fill="none"
-            stroke={colorOfKind(type, mapStyle)}
-            strokeWidth={RING_WIDTH}
-            strokeDasharray={[share * TURN - gap, TURN]}
-            transform={`rotate(${360 * (start + gap / 2 / TURN) - 90})`}
-          />
-        ))}
-      </Svg>
-      <Text allowFontScaling={false} className="font-figure" style={{color: isChosen ? pin : ink, fontSize: FONT_SIZES[text.length - 1]}}>
-        {text}
-      </Text>
-    </View>
+    <Dial
+      arcs={arcs.map(({type, start, share}) => ({color: colorOfKind(type, mapStyle), start: start + gap / 2, share: share - gap}))}
+      discColor={pin}
+      centreColor={isChosen ? ink : pin}
+      text={text}
+      textStyle={{color: isChosen ? pin : ink, fontSize: FONT_SIZES[text.length - 1]}}
+    />
   );
 };

@@ -163,8 +163,8 @@ describe('markers', () => {
   });
 
   test('a pin glides out of its parent, and back into it before it goes', async () => {
-    const {update} = await show({glideTo: () => HOME});
-    update({markers: [pin('a', east(1), {glideFrom: HOME})]});
+    const {update} = await show({glideFrom: () => HOME, glideTo: () => HOME});
+    update({markers: [pin('a', east(1))]});
     await wait(GLIDE_MS + 20);
     const lngs = nativeMaps.markerMounts[0]!.trail.map(({longitude}) => longitude);
     expect(lngs.length).toBeGreaterThan(10);
@@ -191,7 +191,8 @@ describe('markers', () => {
 
   test('with reduced motion pins come and go in place', async () => {
     jest.mocked(useReducedMotion).mockReturnValue(true);
-    const {update} = await show({glideTo: () => HOME, markers: [pin('a', east(1), {glideFrom: HOME})]});
+    const {update} = await show({glideFrom: () => HOME, glideTo: () => HOME});
+    update({markers: [pin('a', east(1))]});
     expect(nativeMaps.markerMounts[0]!.trail.map(({longitude}) => longitude)).not.toContain(HOME.lng);
     update({markers: []});
     expect(screen.queryByText('a')).toBeNull();

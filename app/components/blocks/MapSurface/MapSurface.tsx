@@ -24,7 +24,7 @@ export const MapSurface: FC<MapSurfaceProps> = ({ref, initialCamera, mapStyle, .
   const engine = useRef<EngineHandle>(undefined);
   const earlyCamera = useRef<Camera>(undefined);
   const isReduced = useReducedMotion();
-  const [markers, forgetMarker] = useShownMarkers(props.markers, isReduced ? undefined : props.glideTo);
+  const [markers, forgetMarker] = useShownMarkers(props.markers, isReduced ? {} : props);
 
   const layOut = ({nativeEvent: {layout: {width, height}}}: LayoutChangeEvent): void => {
     // A hidden tab has no size; it keeps the view that it had.

@@ -9,7 +9,7 @@ import type {MapMarker} from './MapMarker';
 import type {Camera} from './MapSurfaceProps';
 
 /** A marker that has left the list stays, deaf and mute, until it has glided to its last position. */
-export type ShownMarker = MapMarker & {isLeaving?: boolean};
+export type ShownMarker = MapMarker & {glideFrom?: Position; isLeaving?: boolean};
 
 export type MarkerProps = {marker: ShownMarker; onPress: (id: string) => void; onGone: (id: string) => void};
 

@@ -10,8 +10,6 @@ export type MapMarker = {
   faceKey: string;
   /** What a screen reader says. */
   label: string;
-  /** Read when the marker appears; without it the marker appears in place. */
-  glideFrom?: Position;
   /** Higher layers cover lower ones. The default is 0. */
   layer?: number;
 };

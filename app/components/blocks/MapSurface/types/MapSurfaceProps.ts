@@ -36,6 +36,8 @@ export type MapSurfaceProps = {
   lines: readonly MapLine[];
   dots?: readonly MapDot[];
   markers: readonly MapMarker[];
+  /** Asked when a marker joins the list; without an answer it appears in place. */
+  glideFrom?: (markerId: string) => Position | undefined;
   /** Asked when a marker leaves the list; without an answer it goes at once. */
   glideTo?: (markerId: string) => Position | undefined;
   ownPosition?: Position | null;

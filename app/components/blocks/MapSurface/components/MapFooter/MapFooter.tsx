@@ -1,4 +1,4 @@
-import {type FC, use} from 'react';
+import {type FC, memo, use} from 'react';
 import {Text, View} from 'react-native';
 import {MAP_COLORS} from '../../utils/mapColors';
 import {MapStyleContext} from '../../utils/MapStyleContext';
@@ -8,7 +8,7 @@ import {ScaleBar} from '../ScaleBar/ScaleBar';
 type MapFooterProps = {feed: ViewFeed; bottomInset: number; note: string};
 
 /** The scale, and under it the map's credits or the reason that it has no streets. */
-export const MapFooter: FC<MapFooterProps> = ({feed, bottomInset, note}) => {
+const Footer: FC<MapFooterProps> = ({feed, bottomInset, note}) => {
   const colors = MAP_COLORS[use(MapStyleContext)];
   return (
     <View className="absolute left-7 right-76 items-start gap-2" style={{bottom: bottomInset + 5, pointerEvents: 'none'}}>
@@ -17,3 +17,5 @@ export const MapFooter: FC<MapFooterProps> = ({feed, bottomInset, note}) => {
     </View>
   );
 };
+
+export const MapFooter = memo(Footer);

@@ -11,14 +11,13 @@ import {createMap, toMapLibre} from './createMap';
 import {BY_APP, watchCamera} from './watchCamera';
 import {watchPresses} from './watchPresses';
 import {WebDrawing} from './WebDrawing';
-import {WebOwnPosition} from './WebOwnPosition';
-import {WebPin} from './WebPin';
+import {WebMarkers} from './WebMarkers';
 
 export {startMapLibre} from './createMap';
 
 export type WebMapProps = MapEngineProps & {basemapUrl: string | undefined; onUnsupported: () => void};
 
-export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, ownPosition, basemapUrl, ...props}) => {
+export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, basemapUrl, ...props}) => {
   const [map, setMap] = useState<MapLibreMap>();
   const [isStyled, setStyled] = useState(false);
   const [firstSize] = useState(size);
@@ -58,10 +57,7 @@ export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, ownPosition,
     <>
       <div ref={attach} aria-busy style={{'--map-focus': colors.ink, 'isolation': 'isolate'} as CSSProperties} />
       {map && isStyled && <WebDrawing map={map} lines={props.lines} dots={props.dots} mapStyle={mapStyle} basemapUrl={basemapUrl} />}
-      {map && ownPosition && <WebOwnPosition map={map} position={ownPosition} />}
-      {map && props.markers.map((marker) => (
-        <WebPin key={marker.id} map={map} marker={marker} onPress={props.onMarkerPress} onGone={props.onMarkerGone} />
-      ))}
+      {map && <WebMarkers {...props} map={map} feed={feed} />}
       <MapFooter feed={feed} bottomInset={props.bottomInset} note={credits} />
     </>
   );

@@ -1,24 +1,23 @@
 import type {Position} from '@journal/core/geo/position';
-import type {MapLibreMap} from 'maplibre-gl';
-import {type FC, useLayoutEffect} from 'react';
-import {createPortal} from 'react-dom';
+import {type FC, useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {LAYERS} from '../../utils/markerLayers';
+import type {ViewFeed} from '../../utils/ViewFeed';
 import {OwnDot} from '../OwnDot/OwnDot';
 import {OwnRipple, RIPPLE_SIZE} from '../OwnRipple/OwnRipple';
-import {useWebMarker} from './useWebMarker';
+import {usePlacement} from './usePlacement';
 
-export const WebOwnPosition: FC<{map: MapLibreMap; position: Position}> = ({map, position}) => {
-  const marker = useWebMarker(map, position, LAYERS.ownPosition);
-  useLayoutEffect(() => {
-    marker.setLngLat(position);
-  }, [marker, position]);
+export const WebOwnPosition: FC<{feed: ViewFeed; position: Position}> = ({feed, position}) => {
+  const element = useRef<HTMLDivElement>(null);
+  const place = usePlacement(feed, element, position);
+  useLayoutEffect(() => place(position), [place, position]);
 
-  return createPortal(
-    <View className="items-center justify-center" style={{width: RIPPLE_SIZE, height: RIPPLE_SIZE}}>
-      <OwnRipple />
-      <OwnDot />
-    </View>,
-    marker.getElement(),
+  return (
+    <div ref={element} className="map-marker" style={{zIndex: LAYERS.ownPosition}}>
+      <View className="items-center justify-center" style={{width: RIPPLE_SIZE, height: RIPPLE_SIZE}}>
+        <OwnRipple />
+        <OwnDot />
+      </View>
+    </div>
   );
 };

@@ -1,4 +1,4 @@
-import {unwrapSegments} from '@journal/core/lines/dateLine';
+import {lngNear} from '@journal/core/lines/dateLine';
 import type {MapStyle} from '@journal/core/members/memberSchemas';
 import type {Feature} from 'geojson';
 import type {MapLine} from '../../types/MapLine';
@@ -6,13 +6,19 @@ import {lookOfLine} from '../../utils/lookOfLine';
 
 export type Drawing = {lines: readonly MapLine[]; mapStyle: MapStyle};
 
+/** Longitudes run on past ±180, so that a line crosses the date line the short way. */
+function coordinatesOf({points}: MapLine): number[][] {
+  let previous = points[0]!.lng;
+  return points.map(({lat, lng}) => [previous = Math.abs(lng - previous) > 180 ? lngNear(lng, previous) : lng, lat]);
+}
+
 function featureOf(line: MapLine, mapStyle: MapStyle): Feature {
   const {main, under, isDashed, rank} = lookOfLine(line, mapStyle);
-  const underlay = under && {underColor: under.color, underWidth: under.width};
+  const properties = {id: line.id, isDashed, rank, color: main.color, width: main.width};
   return {
     type: 'Feature',
-    properties: {id: line.id, isDashed, rank, ...main, ...underlay},
-    geometry: {type: 'LineString', coordinates: unwrapSegments([line.points])[0]!.map(({lat, lng}) => [lng, lat])},
+    properties: under ? {...properties, underColor: under.color, underWidth: under.width} : properties,
+    geometry: {type: 'LineString', coordinates: coordinatesOf(line)},
   };
 }
 

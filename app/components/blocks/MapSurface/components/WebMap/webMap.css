@@ -4,15 +4,15 @@
 .maplibregl-canvas-container.maplibregl-interactive { cursor: grab; user-select: none; }
 .maplibregl-canvas-container.maplibregl-interactive:active { cursor: grabbing; }
 .maplibregl-canvas-container.maplibregl-touch-drag-pan .maplibregl-canvas,
-.maplibregl-canvas-container.maplibregl-touch-drag-pan .maplibregl-marker { touch-action: none; }
+.maplibregl-canvas-container.maplibregl-touch-drag-pan .map-marker { touch-action: none; }
 .maplibregl-canvas:focus { outline: none; }
 .maplibregl-canvas:focus-visible { outline: 3px solid var(--map-focus); outline-offset: -3px; }
-.maplibregl-marker { position: absolute; left: 0; top: 0; display: grid; place-items: center; will-change: transform; pointer-events: none; }
 
-.map-pin {
-  display: grid; place-items: center; padding: 0; border: 0; border-radius: 50%; background: none;
-  cursor: pointer; pointer-events: auto;
+.map-marker {
+  position: absolute; left: 0; top: 0; display: grid; place-items: center; transform: translate(-50%, -50%);
+  will-change: translate; pointer-events: none;
 }
+.map-pin { padding: 0; border: 0; border-radius: 50%; background: none; cursor: pointer; pointer-events: auto; }
 .map-pin:focus-visible { outline: 3px solid var(--map-focus); outline-offset: 1px; }
 .map-pin:active { filter: brightness(0.85); }
 .map-pin[inert] { opacity: 0; pointer-events: none; }

@@ -9,7 +9,7 @@ import type {MapCamera} from '../../utils/useMapCamera';
 import type {IndexedContent} from '../../utils/useMapContent';
 import {useMarkers} from '../../utils/useMarkers';
 import type {SelectionActions} from '../../utils/useSelection';
-import {useFavouritePins} from './useFavouritePins';
+import {type FavouritePins, useFavouritePins} from './useFavouritePins';
 
 type MapLayersProps = Pick<MapSurfaceProps, 'initialCamera'> & {
   content: IndexedContent;
@@ -21,38 +21,46 @@ type MapLayersProps = Pick<MapSurfaceProps, 'initialCamera'> & {
 /** A location tick renders from here down, with the very same pins and lines. */
 const SurfaceWithPosition: FC<MapSurfaceProps> = (props) => <MapSurface {...props} ownPosition={useOwnPosition()} />;
 
-export const MapLayers: FC<MapLayersProps> = ({content, chosen, camera, actions, initialCamera}) => {
+/** A camera change renders from here down. */
+const PinsAndLines: FC<MapLayersProps & {favourites: FavouritePins}> = ({content, chosen, camera, actions, initialCamera, favourites}) => {
   const {surfaceRef, follow} = camera;
   const {mapStyle} = useAccount();
-  const {markers, fan, pinOf, glideTo, showView} = useMarkers(content, chosen);
+  const {markers, fan, pinOf, glideFrom, glideTo, showView} = useMarkers(content, chosen);
   const {lines, followView} = useLines(content, chosen, fan);
-  const favourites = useFavouritePins(camera, actions.clear);
   const allMarkers = useMemo(() => [...favourites.markers, ...markers], [favourites.markers, markers]);
   return (
+    <SurfaceWithPosition
+      ref={surfaceRef}
+      label="Map of your activities"
+      initialCamera={initialCamera}
+      mapStyle={mapStyle}
+      lines={lines}
+      markers={allMarkers}
+      glideFrom={glideFrom}
+      glideTo={glideTo}
+      onViewChange={(change) => {
+        follow(change);
+        actions.followView(change);
+        showView(change);
+        followView(change);
+        favourites.followView(change);
+      }}
+      onMarkerPress={(markerId) => {
+        const pin = pinOf(markerId);
+        if (pin) actions.pressPin(pin);
+        else favourites.pressMarker(markerId);
+      }}
+      onPress={({position, view}) => actions.pressRoutes(content.routeIndex.routesAt(position, view.zoom, content.routeTypes))}
+      onLongPress={favourites.pressLong}
+    />
+  );
+};
+
+export const MapLayers: FC<MapLayersProps> = (props) => {
+  const favourites = useFavouritePins(props.camera, props.actions.clear);
+  return (
     <>
-      <SurfaceWithPosition
-        ref={surfaceRef}
-        label="Map of your activities"
-        initialCamera={initialCamera}
-        mapStyle={mapStyle}
-        lines={lines}
-        markers={allMarkers}
-        glideTo={glideTo}
-        onViewChange={(change) => {
-          follow(change);
-          actions.followView(change);
-          showView(change);
-          followView(change);
-          favourites.followView(change);
-        }}
-        onMarkerPress={(markerId) => {
-          const pin = pinOf(markerId);
-          if (pin) actions.pressPin(pin);
-          else favourites.pressMarker(markerId);
-        }}
-        onPress={({position, view}) => actions.pressRoutes(content.routeIndex.routesAt(position, view.zoom, content.routeTypes))}
-        onLongPress={favourites.pressLong}
-      />
+      <PinsAndLines {...props} favourites={favourites} />
       {favourites.sheet}
     </>
   );
