@@ -5,10 +5,9 @@ import {useEffect, useRef, useState} from 'react';
 
 const NONE: RouteLine[] = [];
 /** The first slice shares its frame with the pins; any slice may run over by the joining of one tile. */
-const FIRST_SLICE_MS = 1;
-const LATER_SLICE_MS = 3;
-/** Until the first lines are up, getting them matters more than a smooth frame. */
-const OPENING_SLICE_MS = 30;
+const SLICE_MS = {first: 1, later: 3};
+/** Once the pins of a new map are up, its lines matter more than a smooth frame, and each frame in between delays them. */
+const OPENING_SLICE_MS = {first: 30, later: 200};
 
 const areSame = (a: RouteLine[], b: RouteLine[]): boolean => a.length === b.length && a.every((line, index) => line === b[index]);
 
@@ -16,16 +15,19 @@ const areSame = (a: RouteLine[], b: RouteLine[]): boolean => a.length === b.leng
 export function useRouteLines(index: RouteIndex, view: Viewport | null, {types, ids}: RouteChoice = {}): RouteLine[] {
   const [lines, setLines] = useState(NONE);
   const shown = useRef(NONE);
+  const hasOpened = useRef(false);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+    const {first, later} = hasOpened.current || ids ? SLICE_MS : OPENING_SLICE_MS;
     const work = (sliceMs: number): void => {
-      const stopAt = Date.now() + (shown.current === NONE && !ids ? OPENING_SLICE_MS : sliceMs);
+      const stopAt = Date.now() + sliceMs;
       const found = view ? index.linesIn(view, {types, ids}, () => Date.now() >= stopAt) : NONE;
-      if (!found) timer = setTimeout(() => work(LATER_SLICE_MS), 0);
+      if (found && view) hasOpened.current = true;
+      if (!found) timer = setTimeout(() => work(later), 0);
       else if (!areSame(found, shown.current)) setLines(shown.current = found);
     };
-    work(FIRST_SLICE_MS);
+    work(first);
     return () => clearTimeout(timer);
   }, [index, view, types, ids]);
 
