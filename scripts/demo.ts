@@ -1,5 +1,5 @@
 // The product in a data folder of its own, with a generated member and a few more to follow.
-import {memberIdOfCredentials, registerMember} from '@journal/server/accounts/passwords';
+import {memberIdOfEmail, registerMember} from '@journal/server/accounts/passwords';
 import {editAccount} from '@journal/server/accounts/accountQueries';
 import {importEntries} from '@journal/server/entries/importEntries';
 import type {OpenStores} from '@journal/server/openStores';
@@ -14,7 +14,7 @@ const OUTINGS = 1500;
 const SIGN_IN = {email: 'demo@example.com', password: 'ten-years-of-walks'};
 
 async function seedOnce({db, files, tidy}: OpenStores): Promise<void> {
-  if (await memberIdOfCredentials(db, SIGN_IN)) return;
+  if (await memberIdOfEmail(db, SIGN_IN.email)) return;
   console.log('Generating the demo history...');
   // One transaction, so that an interrupted run is made again whole.
   await db.transaction(async (tx) => {

@@ -1,11 +1,15 @@
 import {accountSchema} from '@journal/core/members/memberSchemas';
+import {verify} from '@node-rs/argon2';
 import {eq} from 'drizzle-orm';
-import {describe, expect, test} from 'vitest';
+import {describe, expect, test, vi} from 'vitest';
 import {members, sessions} from '../db/schema/members';
 import {callerAt, picturesIn, shaveOf} from '../testing/fixtures';
 import {furnish} from '../testing/furnish';
 import {rowsByTable} from '../testing/rowsByTable';
 import {serverForTests} from '../testing/serverForTests';
+import {replacePassword} from './passwords';
+
+vi.mock('@node-rs/argon2', {spy: true});
 
 const {url, db, mediaDir, join, asNobody} = await serverForTests();
 
@@ -41,6 +45,16 @@ describe('signing up and in', () => {
     expect(stored).toHaveLength(1);
     expect(JSON.stringify(stored)).not.toContain(token);
     expect((await callerAt(url, stored[0].tokenHash)('GET', '/me')).status).toBe(401);
+  });
+
+  test.each([
+    ['reset', ({id}) => replacePassword(db, id, 'a new password')],
+    ['deleted with its account', ({call}) => call('DELETE', '/me')],
+  ])('a password that is %s while it is being checked opens no session', async (_, meanwhile) => {
+    const member = await join();
+    vi.mocked(verify).mockImplementationOnce(() => meanwhile(member).then(() => true));
+    expect((await asNobody('POST', '/auth/login', {email: member.email, password: member.password})).status).toBe(422);
+    expect(await db.$count(sessions, eq(sessions.ownerId, member.id))).toBe(0);
   });
 
   test('signing out ends that session only', async () => {

@@ -9,7 +9,7 @@ import {InvalidFields} from '../http/refusals';
 import {createTokenCheck} from '../socialSignIn/idTokens';
 import {isKnownIdentity, memberIdOfIdentity, spendToken} from '../socialSignIn/socialMembers';
 import {readAccount} from './accountQueries';
-import {memberIdOfCredentials, registerMember} from './passwords';
+import {checkCredentials, openSessionByPassword, registerMember} from './passwords';
 import {OPEN_TO_ALL, tokenOf} from './requireSession';
 import {endSession, openSession} from './sessions';
 
@@ -33,15 +33,14 @@ export const authRoutes: Routes = async (app, {db, signUpsPerMinute, providers =
     schema: {operationId: 'signIn', ...OPEN_TO_ALL, body: signInSchema, response: {200: signedInSchema}},
   }, async (request, reply) => {
     await failedSignIns.check(request, reply);
-    const memberId = await memberIdOfCredentials(db, request.body);
-    if (!memberId) {
-      await failedSignIns.spend(request, reply);
-      // Not a 401, which tells the app that its session has ended.
-      throw new InvalidFields({password: 'The e-mail address or password is wrong'});
-    }
+    const checked = await checkCredentials(db, request.body);
     // Guesses sent all at once pass the first check together.
-    await failedSignIns.check(request, reply);
-    return admit(memberId);
+    if (checked) await failedSignIns.check(request, reply);
+    const token = checked && await openSessionByPassword(db, checked);
+    if (token) return {token, user: await readAccount(db, checked.memberId)};
+    await failedSignIns.spend(request, reply);
+    // Not a 401, which tells the app that its session has ended.
+    throw new InvalidFields({password: 'The e-mail address or password is wrong'});
   });
 
   app.post('/auth/social', {

@@ -4,6 +4,9 @@ import {and, eq, isNotNull} from 'drizzle-orm';
 import type {Database} from '../db/database';
 import {members, sessions} from '../db/schema/members';
 import {InvalidFields} from '../http/refusals';
+import {openSession} from './sessions';
+
+type CheckedPassword = {memberId: string; passwordHash: string};
 
 // The library's algorithm is argon2id; these costs are OWASP's.
 const hashPassword = (password: string): Promise<string> => hash(password, {memoryCost: 19_456, timeCost: 2, parallelism: 1});
@@ -15,13 +18,21 @@ export async function registerMember(db: Database, {email, password}: Credential
   return member.id;
 }
 
-export async function memberIdOfCredentials(db: Database, {email, password}: Credentials): Promise<string | undefined> {
+export async function checkCredentials(db: Database, {email, password}: Credentials): Promise<CheckedPassword | undefined> {
   const [member] = await db.select({id: members.id, passwordHash: members.passwordHash}).from(members).where(eq(members.email, email));
-  if (member?.passwordHash) return await verify(member.passwordHash, password) ? member.id : undefined;
+  if (member?.passwordHash) return await verify(member.passwordHash, password) ? {memberId: member.id, passwordHash: member.passwordHash} : undefined;
   // An unknown address takes as long as a wrong password.
   await hashPassword(password);
   return undefined;
 }
+
+/** Undefined if the password was replaced during its slow check. The lock makes a later reset wait, and then end this session too. */
+export const openSessionByPassword = (db: Database, {memberId, passwordHash}: CheckedPassword): Promise<string | undefined> =>
+  db.transaction(async (tx) => {
+    const isCurrent = and(eq(members.id, memberId), eq(members.passwordHash, passwordHash));
+    const [member] = await tx.select({id: members.id}).from(members).where(isCurrent).for('share');
+    return member && openSession(tx, memberId);
+  });
 
 /** Among the members who have a password. */
 export async function memberIdOfEmail(db: Database, email: string): Promise<string | undefined> {
