@@ -22,6 +22,8 @@ export async function readAccount(db: Database, memberId: string): Promise<Accou
   return {id, email: member.email ?? member.providerEmail, displayName, photoUrl, home, city, ...preferences};
 }
 
+export const memberExists = async (db: Database, id: string): Promise<boolean> => await db.$count(members, eq(members.id, id)) > 0;
+
 /** The id that the member already has is taken back even if the list lacks it, as version 0.1.0 stored any. */
 async function homeColumns(db: Database, memberId: string, home: Account['home']): Promise<Partial<typeof members.$inferInsert>> {
   if (!home) return {homeLat: null, homeLng: null, homeCityId: null, city: null};

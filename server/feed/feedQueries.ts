@@ -1,10 +1,10 @@
 import type {FeedPage} from '@journal/core/people/peopleSchemas';
 import {takeFeedPage} from '@journal/core/people/takeFeedPage';
 import {trimSummary} from '@journal/core/people/trimEntry';
-import {eq, inArray, type SQL, sql} from 'drizzle-orm';
+import {inArray, type SQL, sql} from 'drizzle-orm';
+import {memberExists} from '../accounts/accountQueries';
 import {type Database, SNAPSHOT} from '../db/database';
 import {entries} from '../db/schema/entries';
-import {members} from '../db/schema/members';
 import {follows} from '../db/schema/people';
 import {readSummaries} from '../entries/readSummaries';
 import {notFound} from '../http/refusals';
@@ -36,6 +36,6 @@ export function readFeed(db: Database, readerId: string, cursor?: string): Promi
 
 /** Members get their own trimmed too, so their profile shows them what others see. */
 export async function readPublicEntries(db: Database, readerId: string, authorId: string, cursor?: string): Promise<FeedPage> {
-  if (!await db.$count(members, eq(members.id, authorId))) throw notFound('member');
+  if (!await memberExists(db, authorId)) throw notFound('member');
   return readPage(db, readerId, {id: `profile ${authorId}`, authorIds: sql`select ${authorId}::uuid`}, cursor);
 }

@@ -45,6 +45,7 @@ export const SAMPLE_CALLS: [operationId: string, about: string, Statuses, (scene
   ['editAccount', '', MEMBERS, () => ({body: {displayName: 'Ann', units: 'km', tourDone: true, home: {...HOME, lat: -32, lng: 116}}})],
   ['editAccount', "with the owner's photo", [401, 422, 422, 200], ({portrait}) => ({body: {photoUrl: portrait.url}})],
   ['deleteAccount', '', ENDS_OWN, bare],
+  ['memberExists', '', ANYONE, ofOwner],
 
   ['createEntry', 'walk', MEMBERS, () => ({body: walkOf({isPublic: true, note: 'Hi', points: pointsOf(2), tags: [tagOf()]})})],
   ['createEntry', 'converted', MEMBERS, () => ({body: walkOf({isPublic: true, source: 'converted', points: pointsOf(2)})})],

@@ -2,7 +2,7 @@ import {clearFaults, setFault, signUp} from '@journal/server/testing/testApi';
 import {waitFor} from '@testing-library/react-native';
 import {getAccountOptions} from '@/openapi-client/@tanstack/react-query.gen';
 import {sampleWalk} from '@/testing/sampleEntries';
-import {answerWith, askServer, serverUrl, signedInDevice} from '@/testing/signedInDevice';
+import {answerWith, askServer, idsOnServer, serverUrl, signedInDevice} from '@/testing/signedInDevice';
 import {createAppServices} from '@/utils/createAppServices';
 
 const stateOf = ({services: {store, membership}}) => store.get(membership.stateAtom);
@@ -107,6 +107,20 @@ describe('when the reply to deleting the account is lost', () => {
     await setFault(serverUrl, {member: member.id, mode: 'unauthorized'});
     await sync();
     expect(heldOn(device)).toEqual(['expired', 1, 1]);
+  });
+
+  test('a pending walk survives if the call never arrived and the session then ended', async () => {
+    const {device, member, logbook, membership} = await signedInDevice();
+    device.setOnline(false);
+    const walk = sampleWalk();
+    await logbook.saveEntry(walk);
+    await expect(membership.deleteAccount()).rejects.toMatchObject({status: 0});
+    await fetch(`${serverUrl}/api/auth/logout`, {method: 'POST', headers: {authorization: `Bearer ${JSON.parse(device.secret).token}`}});
+    device.setOnline(true);
+    await device.services.sync().then(device.services.sync);
+    expect([stateOf(device), device.pendingCount]).toEqual(['expired', 1]);
+    await membership.signIn(member).then(device.services.sync);
+    expect(await idsOnServer(member)).toEqual([walk.id]);
   });
 });
 

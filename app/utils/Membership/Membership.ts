@@ -5,11 +5,10 @@ import {
   accountEditSchema, signInSchema, signUpSchema, type Account, type AccountEdit, type Credentials,
 } from '@journal/core/members/memberSchemas';
 import {atom, type Atom} from 'jotai/vanilla';
-import {deleteAccount, getAccount, register, signIn, signOut} from '@/openapi-client/sdk.gen';
+import {deleteAccount, getAccount, memberExists, register, signIn, signOut} from '@/openapi-client/sdk.gen';
 import type {AtomStore} from '@/types/Device';
 import type {ApiGateway} from '@/utils/ApiGateway/ApiGateway';
 import {parseEdit, parseInput} from '@/utils/ApiGateway/parseInput';
-import type {RequestFailure} from '@/utils/ApiGateway/RequestFailure';
 import type {Bookmarks} from '@/utils/Bookmarks/Bookmarks';
 import type {ChangeQueue} from '@/utils/ChangeQueue/ChangeQueue';
 import {Chore} from '@/utils/Chore/Chore';
@@ -107,13 +106,14 @@ export class Membership {
 
   private async askForDeletion(): Promise<void> {
     const {api, bookmarks, gatekeeper} = this.deps;
-    const wasInDoubt = await bookmarks.read<boolean>(DELETION_IN_DOUBT) ?? false;
     await bookmarks.write(DELETION_IN_DOUBT, true);
-    await deleteAccount(api.using((await gatekeeper.pass())?.token ?? null)).catch(async (failure: RequestFailure) => {
-      // A 4xx says that this call deleted nothing. With no reply, or a proxy's 5xx, it may have.
-      if (failure.status >= 400 && failure.status < 500) await bookmarks.write(DELETION_IN_DOUBT, wasInDoubt);
-      throw failure;
-    });
+    await deleteAccount(api.using((await gatekeeper.pass())?.token ?? null));
+  }
+
+  /** A dead token proves nothing, as a password reset kills it too. */
+  private async wipeIfDeleted(memberId: string): Promise<void> {
+    const {data} = await memberExists({...this.deps.api.using(null), path: {id: memberId}});
+    if (!data.exists) await this.wipe(memberId);
   }
 
   private async wipe(memberId: string): Promise<void> {
@@ -126,9 +126,8 @@ export class Membership {
   private async update(): Promise<void> {
     const {api, bookmarks, gatekeeper, queue, store} = this.deps;
     const {memberId} = gatekeeper;
-    // The token settles the doubt: it is dead if the deletion went through.
     const isInDoubt = await bookmarks.read<boolean>(DELETION_IN_DOUBT) && !this.isDeleting && memberId === gatekeeper.memberId;
-    if (memberId && isInDoubt && store.get(this.stateAtom) === 'expired') return this.wipe(memberId);
+    if (memberId && isInDoubt && store.get(this.stateAtom) === 'expired') return this.wipeIfDeleted(memberId);
     const pass = await gatekeeper.pass();
     if (!pass) return;
     const delivered = queue.of(pass.memberId).filter(({isDelivered, change}) => isDelivered && change.kind === 'editAccount');
