@@ -56,7 +56,7 @@ export class PieceStore {
 
   /** Appends a route's pieces to a list. */
   listPieces({first, end}: StoredRoute, list: number[]): number[] {
-    for (let piece = first; piece < end; piece += FIELDS) list.push(piece);
+    for (let piece = first; piece < end; piece += FIELDS) list[list.length] = piece;
     return list;
   }
 
@@ -75,11 +75,11 @@ export class PieceStore {
       const isWest = pieces[piece + LEFT]! < x;
       const isEast = !isWest || pieces[piece + RIGHT]! >= x;
       const isNorth = pieces[piece + TOP]! < y;
-      if (isNorth && isWest) northWest.push(piece);
-      if (isNorth && isEast) northEast.push(piece);
+      if (isNorth && isWest) northWest[northWest.length] = piece;
+      if (isNorth && isEast) northEast[northEast.length] = piece;
       if (isNorth && pieces[piece + BOTTOM]! < y) continue;
-      if (isWest) southWest.push(piece);
-      if (isEast) southEast.push(piece);
+      if (isWest) southWest[southWest.length] = piece;
+      if (isEast) southEast[southEast.length] = piece;
     }
     return quarters;
   }

@@ -16,22 +16,10 @@ function leaderOf(knot: Knot): Knot {
   return knot;
 }
 
-function unite(a: Knot, b: Knot): boolean {
+function unite(a: Knot, b: Knot): void {
   const first = leaderOf(a);
   const second = leaderOf(b);
   if (first !== second) second.leader = first;
-  return first !== second;
-}
-
-/** Visits the square of cells up to `radius` from a cell. */
-function forCellsAround(cell: number, radius: number, visit: (cell: number) => void): void {
-  const x = cell % GRID;
-  const y = (cell - x) / GRID;
-  const lastX = Math.min(GRID - 1, x + radius);
-  const lastY = Math.min(GRID - 1, y + radius);
-  for (let row = Math.max(0, y - radius); row <= lastY; row++) {
-    for (let column = Math.max(0, x - radius); column <= lastX; column++) visit(row * GRID + column);
-  }
 }
 
 /** For each cell, one more than the number of an edge through it. Reused, as it is large and never needed between calls. */
@@ -57,10 +45,16 @@ export function joinEdges(edges: readonly number[]): Knot[] {
     stopsOfEdges.push([start, end]);
   }
 
-  /** If the edge through a cell is of another web, gives that edge a knot there and adds it to these stops. */
+  /** Nearly all that touch are already joined, and point straight at one leader. */
+  const isApart = (knot: Knot, through: number): boolean => {
+    const other = stopsOfEdges[through - 1]![0]!;
+    return (knot.leader ?? knot) !== (other.leader ?? other) && leaderOf(knot) !== leaderOf(other);
+  };
+
+  /** Gives the edge through a cell a knot there, and adds that to these stops, which are of another web. */
   const tie = (stops: Knot[], cell: number): void => {
     const other = stopsOfEdges[edgeThrough[cell]! - 1]!;
-    if (!unite(other[0]!, stops[0]!)) return;
+    unite(other[0]!, stops[0]!);
     const meeting = knotAt(cell % GRID + 0.5, (cell / GRID | 0) + 0.5, 0);
     unite(stops[0]!, meeting);
     stops.push(meeting);
@@ -77,7 +71,7 @@ export function joinEdges(edges: readonly number[]): Knot[] {
       const cell = (y | 0) * GRID + (x | 0);
       const through = edgeThrough[cell]!;
       if (!through) edgeThrough[cell] = edge + 1;
-      else if (through !== met) tie(stops, cell);
+      else if (through !== met && isApart(stops[0]!, through)) tie(stops, cell);
       met = through;
     }
   });
@@ -86,12 +80,19 @@ export function joinEdges(edges: readonly number[]): Knot[] {
   const widestGap = isCrowded(edges) ? 3 : 1;
   knots.forEach((knot, cell) => {
     if (knot.visits > 1) return;
-    forCellsAround(cell, widestGap, (near) => {
-      if (!edgeThrough[near]) return;
-      const hop = [knot];
-      tie(hop, near);
-      linkInOrder(hop);
-    });
+    const x = cell % GRID;
+    const y = (cell - x) / GRID;
+    const firstX = x > widestGap ? x - widestGap : 0;
+    const lastX = x + widestGap < GRID ? x + widestGap : GRID - 1;
+    for (let row = y > widestGap ? y - widestGap : 0; row <= y + widestGap && row < GRID; row++) {
+      for (let near = row * GRID + firstX, last = row * GRID + lastX; near <= last; near++) {
+        const through = edgeThrough[near]!;
+        if (!through || !isApart(knot, through)) continue;
+        const hop = [knot];
+        tie(hop, near);
+        linkInOrder(hop);
+      }
+    }
   });
 
   stopsOfEdges.forEach(linkInOrder);
