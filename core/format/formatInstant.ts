@@ -1,10 +1,15 @@
-import {format, isThisYear, isToday, isYesterday} from 'date-fns';
+// Pins word their labels in the middle of a zoom, and loading `format` or the whole of date-fns there drops frames.
+import {isThisYear} from 'date-fns/isThisYear';
+import {isToday} from 'date-fns/isToday';
+import {isYesterday} from 'date-fns/isYesterday';
 
 /** In the device's time zone: "Today", "Mon 4 Jan", "Sat 9 May 2020". */
 export function formatDay(instant: string | Date): string {
-  if (isToday(instant)) return 'Today';
-  if (isYesterday(instant)) return 'Yesterday';
-  return format(instant, isThisYear(instant) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  const date = new Date(instant);
+  if (isToday(date)) return 'Today';
+  if (isYesterday(date)) return 'Yesterday';
+  const [weekday, month, , year] = date.toDateString().split(' ');
+  return `${weekday} ${date.getDate()} ${month}${isThisYear(date) ? '' : ` ${year}`}`;
 }
 
-export const formatTime = (instant: string | Date): string => format(instant, 'HH:mm');
+export const formatTime = (instant: string | Date): string => new Date(instant).toTimeString().slice(0, 'HH:mm'.length);
