@@ -4,6 +4,7 @@ import {buildApp} from './buildApp';
 import {openStores, type OpenStores} from './openStores';
 import {WEB_APP_DIR} from './paths';
 import {preparePeople} from './people/preparePeople';
+import {bundledCities} from './places/bundledCities';
 import type {Settings} from './settings';
 import {providersOf} from './socialSignIn/providers';
 import {StartupError} from './StartupError';
@@ -16,6 +17,7 @@ type RunningServer = {url: string; port: number};
 /** Serves until SIGINT or SIGTERM, then lets the calls under way finish and closes the database. */
 export async function runServer(settings: Settings, prepare?: (stores: OpenStores) => Promise<void>): Promise<RunningServer> {
   const {HOST, PORT} = settings;
+  bundledCities();
   const stores = await openStores(settings);
   await preparePeople(stores);
   await prepare?.(stores);

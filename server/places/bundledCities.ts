@@ -6,7 +6,7 @@ import {CityList} from './CityList';
 
 let list: CityList | undefined;
 
-/** Read at its first use, so that the server starts without it. */
+/** Read once. That blocks for a moment, so `runServer` asks before it listens; the operator's commands never do. */
 export const bundledCities = (): CityList => list ??= new CityList(JSON.parse(readFileSync(CITY_LIST_FILE, 'utf8')));
 
 export function requireCity(id: number, field: string): City {

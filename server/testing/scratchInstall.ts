@@ -5,6 +5,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {text} from 'node:stream/consumers';
 import {fileURLToPath} from 'node:url';
+import '../../scripts/buildCityList';
 import {readSettings} from '../settings';
 import {createScratchPostgres, TEST_DATABASE_URL} from './scratchPostgres';
 import {spawnServer} from './spawnServer';
