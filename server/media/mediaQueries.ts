@@ -33,9 +33,11 @@ export async function storePhoto({db, files}: Stores, ownerId: string, id: strin
 
 export async function readPhoto({db, files}: Stores, memberId: string, id: string): Promise<Buffer> {
   const [stored] = await db.select().from(media).where(eq(media.id, id));
-  if (!stored || !(stored.ownerId === memberId || await isShownToOthers(db, stored))) throw notFound('photo');
+  const isVisible = stored && (stored.ownerId === memberId || await isShownToOthers(db, stored));
   // Its owner can delete it between the two reads.
-  return files.read(stored.ownerId, stored.fileId).catch((error) => Promise.reject(error.code === 'ENOENT' ? notFound('photo') : error));
+  const jpeg = isVisible && await files.readIfPresent(stored.ownerId, stored.fileId);
+  if (!jpeg) throw notFound('photo');
+  return jpeg;
 }
 
 /** The real size of each picture by its URL. Another member's picture is refused just like one that does not exist. */

@@ -1,10 +1,10 @@
 import {cp, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {sql} from 'drizzle-orm';
 import {drizzle} from 'drizzle-orm/node-postgres';
 import * as postgresMigrator from 'drizzle-orm/node-postgres/migrator';
 import {expect} from 'vitest';
+import {loadRows} from '../backup/tableRows';
 import {MIGRATIONS_DIR} from '../paths';
 import {blankImage, callerAt} from './fixtures';
 
@@ -19,10 +19,7 @@ export async function storeAsReleased(db, {migrate}) {
   await writeFile(journalPath, JSON.stringify({...journal, entries: journal.entries.slice(0, 1)}));
   await migrate(db, {migrationsFolder});
   await rm(migrationsFolder, {recursive: true});
-  for (const [name, rows] of Object.entries(tables)) {
-    const table = sql.identifier(name);
-    await db.execute(sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})`);
-  }
+  for (const [name, rows] of Object.entries(tables)) await loadRows(db, name, JSON.stringify(rows));
 }
 
 export async function storeAsReleasedOnPostgres(url: string) {

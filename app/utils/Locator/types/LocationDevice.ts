@@ -15,8 +15,7 @@ export type LocationDevice = {
   /** Null where an app cannot open them. */
   openSettings: (() => Promise<void>) | null;
   locate: () => Promise<Fix>;
-  /** While the app is in front. Resolves with the call that ends it. */
-  /** On iOS an error ends the watch for good, and calls `onEnd`. */
+  /** While the app is in front. Resolves with the call that ends it. On iOS an error ends the watch for good, and calls `onEnd`. */
   watch: (onFix: (fix: Fix) => void, onEnd: () => void) => Promise<() => void>;
   /** Starts the updates that feed a recording, or starts them afresh. */
   startUpdates: () => Promise<void>;
