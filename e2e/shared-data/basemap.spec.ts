@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {fileURLToPath} from 'node:url';
 import {toScreen} from '@journal/core/geo/mercator';
-import {spawnServer} from '@journal/server/testing/spawnServer';
+import {spawnTestServer} from '@journal/server/testing/spawnTestServer';
 import {seedEntries} from '@journal/server/testing/testApi';
-import {test as base, expect, TEST_SERVER} from '../support/fixtures';
+import {test as base, expect} from '../support/fixtures';
 import {signIn, tap} from '../support/steps';
 import {colorAt, zoomMapTo} from '../support/webMap';
 
@@ -14,7 +14,7 @@ const AT_SEA_FAR_OUTSIDE = {lat: -36, lng: 112};
 
 const test = base.extend({
   serverUrl: [async ({}, provide) => {
-    const server = await spawnServer(TEST_SERVER, {BASEMAP_FILE});
+    const server = await spawnTestServer({BASEMAP_FILE});
     await provide(server.url);
     await server.stop();
   }, {scope: 'worker'}],

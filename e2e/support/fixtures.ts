@@ -1,16 +1,13 @@
-import {fileURLToPath} from 'node:url';
-import {spawnServer} from '@journal/server/testing/spawnServer';
+import {spawnTestServer} from '@journal/server/testing/spawnTestServer';
 import {signUp} from '@journal/server/testing/testApi';
 import {test as base, expect} from '@playwright/test';
 
 export {expect};
 
-export const TEST_SERVER = fileURLToPath(new URL('../../server/testing/serve.ts', import.meta.url));
-
 export const test = base.extend({
   /** The real server on an in-memory database, one for each worker. */
   serverUrl: [async ({}, provide) => {
-    const server = await spawnServer(TEST_SERVER);
+    const server = await spawnTestServer();
     await provide(server.url);
     await server.stop();
   }, {scope: 'worker'}],

@@ -1,11 +1,10 @@
-import {fileURLToPath} from 'node:url';
 import {LIMITS} from '@journal/core/limits';
 import {afterAll, expect, test} from 'vitest';
 import {entryOf, joinAt, shaveOf} from '../testing/fixtures';
 import {COSTLY_ENTRIES, countedLimits, fullestWalk, PHOTO_LIMITS} from '../testing/pastTheLimits';
-import {spawnServer} from '../testing/spawnServer';
+import {spawnTestServer} from '../testing/spawnTestServer';
 
-const server = await spawnServer(fileURLToPath(new URL('../testing/serve.ts', import.meta.url)), {NODE_OPTIONS: '--max-old-space-size=512'});
+const server = await spawnTestServer({NODE_OPTIONS: '--max-old-space-size=512'});
 afterAll(() => server.stop());
 const {call, upload} = await joinAt(server.url);
 const photo = (await upload()).body;

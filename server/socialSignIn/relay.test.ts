@@ -1,18 +1,14 @@
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import {afterAll, expect, test} from 'vitest';
 import {callerAt} from '../testing/fixtures';
-import {spawnServer} from '../testing/spawnServer';
+import {createScratchInstall} from '../testing/scratchInstall';
 import {startIssuer} from '../testing/startIssuer';
 
 const issuer = await startIssuer();
-const DATA_DIR = await mkdtemp(join(tmpdir(), 'journal-relay-'));
-const server = await spawnServer('server/main.ts', {...issuer.settings, DATA_DIR, DATABASE_URL: '', LOG_LEVEL: 'info'});
+const install = await createScratchInstall();
+const server = await install.serve({...issuer.settings, LOG_LEVEL: 'info'});
 afterAll(async () => {
   issuer.stop();
-  await server.stop();
-  await rm(DATA_DIR, {recursive: true});
+  await install.remove();
 });
 
 const answer = (fields) => fetch(`${server.url}/api/auth/social/return`, {method: 'POST', body: new URLSearchParams(fields), redirect: 'manual'});
