@@ -1,6 +1,7 @@
 import type {Client} from '@/openapi-client/client';
 import type {Device} from '@/types/Device';
 import type {Gatekeeper} from '@/utils/Gatekeeper/Gatekeeper';
+import {RequestFailure} from './RequestFailure';
 import {failureOfReply} from './utils/failureOfReply';
 import {sendUnlessStalled} from './utils/sendUnlessStalled';
 
@@ -12,7 +13,7 @@ export class ApiGateway {
     device.client.setConfig({
       baseUrl: device.serverUrl,
       throwOnError: true,
-      fetch: async (request) => this.exchange(request as Request, (await gatekeeper.pass())?.token ?? null),
+      fetch: (request) => this.exchangeAsMember(request as Request),
     });
   }
 
@@ -23,6 +24,14 @@ export class ApiGateway {
 
   addressOf(path: string): string {
     return this.device.serverUrl + path;
+  }
+
+  /** Callers cache what they get, so a reply that outlasts its member must not reach them. */
+  private async exchangeAsMember(request: Request): Promise<Response> {
+    const pass = await this.gatekeeper.pass();
+    const response = await this.exchange(request, pass?.token ?? null);
+    if (pass && pass.memberId !== this.gatekeeper.memberId) throw new RequestFailure('You signed out before the server answered.', 0);
+    return response;
   }
 
   private async exchange(request: Request, token: string | null, file?: Blob): Promise<Response> {

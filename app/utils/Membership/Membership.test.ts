@@ -1,6 +1,8 @@
+import {MASCOT} from '@journal/core/people/mascot';
 import {clearFaults, setFault, signUp} from '@journal/server/testing/testApi';
 import {waitFor} from '@testing-library/react-native';
 import {getAccountOptions} from '@/openapi-client/@tanstack/react-query.gen';
+import {follow} from '@/openapi-client/sdk.gen';
 import {sampleWalk} from '@/testing/sampleEntries';
 import {answerWith, askServer, idsOnServer, serverUrl, signedInDevice} from '@/testing/signedInDevice';
 import {createAppServices} from '@/utils/createAppServices';
@@ -156,4 +158,15 @@ test('generated queries use the session, are forgotten when the member changes, 
   expect(stateOf({services})).toBe('expired');
   await clearFaults(serverUrl, second.id);
   services.stop();
+});
+
+test('a reply that comes after the next member has signed in is withheld', async () => {
+  const {device, membership} = await signedInDevice();
+  const {transport} = device;
+  device.transport = async (call) => {
+    const reply = await transport(call);
+    if (call.url.includes('/follows/')) await membership.signIn(await signUp(serverUrl));
+    return reply;
+  };
+  await expect(follow({client: device.services.api.using(null).client, path: {id: MASCOT.id}})).rejects.toMatchObject({name: 'RequestFailure'});
 });
