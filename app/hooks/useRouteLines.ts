@@ -4,7 +4,7 @@ import type {RouteIndex} from '@journal/core/lines/RouteIndex';
 import {useEffect, useRef, useState} from 'react';
 
 const NONE: RouteLine[] = [];
-/** The first slice shares its frame with the pins; any slice may run over by the joining of one tile. */
+/** The first slice follows a render; any slice may run over by the joining of one tile. */
 const SLICE_MS = {first: 1, later: 3};
 /** Once the pins of a new map are up, its lines matter more than a smooth frame, and each frame in between delays them. */
 const OPENING_SLICE_MS = {first: 30, later: 200};

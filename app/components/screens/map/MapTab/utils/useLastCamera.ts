@@ -18,5 +18,8 @@ export function useLastCamera(): Camera | null | undefined {
 
 export function useKeepCamera(): (camera: Camera) => void {
   const {bookmarks} = useAppServices();
-  return useCallback(({lat, lng, zoom}) => void bookmarks.write(BOOKMARK, {lat, lng, zoom}).catch(() => undefined), [bookmarks]);
+  return useCallback(({lat, lng, zoom}) => {
+    // After the frame in which the pins change.
+    setTimeout(() => bookmarks.write(BOOKMARK, {lat, lng, zoom}).catch(() => undefined), 0);
+  }, [bookmarks]);
 }

@@ -1,7 +1,7 @@
 import type {FannedStart} from '@journal/core/clustering/pinTypes';
 import type {Viewport} from '@journal/core/geo/mercator';
 import type {Chosen} from '@journal/core/mapView/choice';
-import {useMemo, useRef, useState} from 'react';
+import {startTransition, useMemo, useRef, useState} from 'react';
 import type {MapLine} from '@/components/blocks/MapSurface/types/MapLine';
 import type {ViewChange} from '@/components/blocks/MapSurface/types/MapSurfaceProps';
 import {useRouteLines} from '@/hooks/useRouteLines';
@@ -30,7 +30,9 @@ export function useLines({routeIndex, routeTypes: types}: IndexedContent, chosen
   const followView = ({view: next, isResting, isByMember}: ViewChange): void => {
     if (!isResting && !(isByMember && Date.now() - steppedAt.current >= GESTURE_STEP_MS)) return;
     steppedAt.current = Date.now();
-    setView(next);
+    // As a transition, the lines' work does not share a task with the pins'. The first lines cannot wait.
+    if (view) startTransition(() => setView(next));
+    else setView(next);
   };
 
   return {lines, followView};
