@@ -1,6 +1,6 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {Provider} from 'jotai';
-import {type FC, type PropsWithChildren, useEffect, useState} from 'react';
+import {type FC, type PropsWithChildren, startTransition, useEffect, useState} from 'react';
 import {AppServicesContext} from '@/hooks/useAppServices';
 import type {AppServices} from '@/utils/createAppServices';
 import {getAppServices} from '@/utils/getAppServices';
@@ -11,7 +11,8 @@ export const ReadyServices: FC<PropsWithChildren<{services?: AppServices}>> = ({
   useEffect(() => {
     services.ready.then(() => {
       services.start();
-      setState('open');
+      // A transition yields to the database's replies, so the history is read while the first screen renders.
+      startTransition(() => setState('open'));
     }, (error: Error) => setState(error));
   }, [services]);
 

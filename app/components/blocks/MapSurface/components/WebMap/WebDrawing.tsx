@@ -1,5 +1,5 @@
 import type {GeoJSONSource, MapLibreMap} from 'maplibre-gl';
-import {type FC, useEffect, useRef} from 'react';
+import {type FC, useEffect, useLayoutEffect, useRef} from 'react';
 import type {MapEngineProps} from '../../types/MapEngineProps';
 import {type Drawing, lineChanges} from './lineChanges';
 import {paintMap} from './paintMap';
@@ -17,7 +17,8 @@ export const WebDrawing: FC<WebDrawingProps> = ({map, lines, dots, mapStyle, bas
     paintMap(map, mapStyle, basemapUrl);
   }, [map, mapStyle, basemapUrl]);
 
-  useEffect(() => {
+  // Sent with the render, so that the worker has the lines before the map's next frame.
+  useLayoutEffect(() => {
     const changes = lineChanges(drawn.current, {lines, mapStyle});
     drawn.current = {lines, mapStyle};
     if (changes.add.length + changes.remove.length === 0) return;
