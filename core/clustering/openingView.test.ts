@@ -1,7 +1,7 @@
 import {expect, it} from 'vitest';
 import {fitView} from '../geo/fitView';
+import {moved} from '../testing/moved';
 import {openingView} from './openingView';
-import {moved} from './testing/sampleStarts';
 import {HOME, PHONE} from './testing/scenes';
 
 it('shows the town around the latest start, and not the trips before it', () => {

@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {toScreen} from '../geo/mercator';
 import {metresBetween} from '../geo/metresBetween';
+import {moved} from '../testing/moved';
 import {buildPinIndex} from './buildPinIndex';
 import {leadersCross} from './fanGeometry';
 import {pinsUnderFan} from './pinsUnderFan';
 import {planFan} from './planFan';
 import {planTap} from './planTap';
 import {referencePins} from './testing/referencePins';
-import {moved} from './testing/sampleStarts';
 import {allPins, between, HOME, pairsOf, PHONE, pixelsBetween, scenes, SEEDED, shifted, toStarts} from './testing/scenes';
 
 const screens = fc.constantFrom(

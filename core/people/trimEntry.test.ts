@@ -4,20 +4,20 @@ import {completeEntry} from '../entries/completeEntry';
 import {metresBetween} from '../geo/metresBetween';
 import {pathLength} from '../geo/pathLength';
 import {decodeLine} from '../lines/decodeLine';
+import {moved} from '../testing/moved';
 import {splitAtPauses} from '../tracking/splitAtPauses';
 import {trimEntry, trimSummary} from './trimEntry';
 
 const PERTH = {lat: -31.92, lng: 115.8};
-const METRES_PER_DEGREE = 111_195;
 
 const wrapLng = (lng) => ((lng + 540) % 360) - 180;
-const moved = ({lat, lng}, [east, north]) =>
-  ({lat: lat + north / METRES_PER_DEGREE, lng: wrapLng(lng + east / METRES_PER_DEGREE / Math.cos(lat * Math.PI / 180))});
+const wrapped = ({lat, lng}) => ({lat, lng: wrapLng(lng)});
+const placeOf = (door, [east, north]) => wrapped(moved(door, east, north));
 
 /** Each stop is [metres east, metres north, segment]. */
 function outingOf(stops, {door = PERTH, tags = []} = {}) {
-  const points = stops.map((stop, t) => ({...moved(door, stop), t, accuracyM: null, segment: stop[2] ?? 0}));
-  const placedTags = tags.map((stop, id) => ({id, label: String(stop), ...moved(door, stop)}));
+  const points = stops.map((stop, t) => ({...placeOf(door, stop), t, accuracyM: null, segment: stop[2] ?? 0}));
+  const placedTags = tags.map((stop, id) => ({id, label: String(stop), ...placeOf(door, stop)}));
   return completeEntry({type: 'walk', source: 'converted', routeImageUrl: '/api/media/1', points, tags: placedTags}).full;
 }
 

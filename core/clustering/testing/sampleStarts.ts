@@ -1,15 +1,10 @@
 import {GPS_TYPES} from '../../entries/entryKinds';
 import type {Position} from '../../geo/position';
 import {Dice} from '../../testing/Dice';
+import {moved} from '../../testing/moved';
 import type {Start} from '../pinTypes';
 
 const TOWN = {lat: 48.137, lng: 11.575};
-const METRES_PER_DEGREE = 111_195;
-
-export const moved = ({lat, lng}: Position, eastM: number, northM: number): Position => ({
-  lat: lat + northM / METRES_PER_DEGREE,
-  lng: lng + eastM / METRES_PER_DEGREE / Math.cos(lat * Math.PI / 180),
-});
 
 function scattered(centre: Position, deviationM: number, dice: Dice): Position {
   const distanceM = deviationM * Math.sqrt(-2 * Math.log(1 - dice.between(0, 1)));

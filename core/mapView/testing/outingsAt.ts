@@ -1,13 +1,12 @@
 import {randomUUID} from 'node:crypto';
+import {moved} from '../../testing/moved';
 
-const METRES_PER_DEGREE = 111_195;
 const DAY_MS = 86_400_000;
 const LATEST = Date.parse('2025-06-20T12:00:00Z');
 
 export const DOOR = {lat: -31.9255, lng: 115.8125};
 
-export const offsetBy = (eastM: number, northM: number, {lat, lng} = DOOR) =>
-  ({lat: lat + northM / METRES_PER_DEGREE, lng: lng + eastM / METRES_PER_DEGREE / Math.cos(lat * Math.PI / 180)});
+export const offsetBy = (eastM: number, northM: number, from = DOOR) => moved(from, eastM, northM);
 
 /** A straight 400 m outing from each start, a day apart and newest first. Its note is "Outing <its place in the list>". */
 export const outingsAt = (starts) => starts.map(({lat, lng, type = 'run', bearing}, index) => {
