@@ -6,8 +6,8 @@ import {useEffect, useRef, useState} from 'react';
 const NONE: RouteLine[] = [];
 /** The first slice follows a render; any slice may run over by the joining of one tile. */
 const SLICE_MS = {first: 1, later: 3};
-/** Once the pins of a new map are up, its lines matter more than a smooth frame, and each frame in between delays them. */
-const OPENING_SLICE_MS = {first: 30, later: 200};
+/** A new map's lines matter more than a smooth frame, and each frame in between delays them. */
+const OPENING_SLICE_MS = {first: 200, later: 200};
 
 const areSame = (a: RouteLine[], b: RouteLine[]): boolean => a.length === b.length && a.every((line, index) => line === b[index]);
 
