@@ -57,7 +57,7 @@ test('every screen opens from its link under its own title, as a centred column'
   await expect(page).toHaveURL('/map');
 });
 
-test('a link opened while signed out leads there after signing in, and only that once', async ({page, member, serverUrl}) => {
+test('a link opened while signed out leads there after a reload and signing in, and only that once', async ({page, member, serverUrl}) => {
   const signInByKeyboard = async () => {
     await tabTo(page, button(page, 'I already have an account'));
     await page.keyboard.press('Enter');
@@ -68,6 +68,8 @@ test('a link opened while signed out leads there after signing in, and only that
   };
   const path = `/entry/${await seedShave(serverUrl, member)}`;
   await page.goto(path);
+  await expect(page).toHaveURL('/welcome');
+  await page.reload();
   await signInByKeyboard();
   await expect(page).toHaveURL(path);
   await expect(button(page, 'Delete entry')).toBeVisible();
@@ -102,6 +104,18 @@ test('Back and Forward retrace the screens, also after a reload, and leave no sh
   await expect(page).toHaveTitle(titled('Gym progress'));
   await page.goBack();
   await expect(page).toHaveTitle(titled('Journal'));
+});
+
+test('Forward to the gym starts no session, and offers to', async ({page, member}) => {
+  await signIn(page, member);
+  await startEntry(page, 'Gym');
+  await tap(page, 'Finish');
+  await tap(page, 'Discard');
+  await expect(page).toHaveURL('/journal');
+  await page.goForward();
+  await expect(page.getByText('No session is running')).toBeVisible();
+  await tap(page, 'Start gym session');
+  await expect(button(page, 'Add exercise')).toBeVisible();
 });
 
 test('Back and a reload ask before typed text is lost', async ({page, member}) => {

@@ -1,7 +1,7 @@
 export type LaunchLink = {
   /** The path that the app should open at. */
   read: () => string | null;
-  /** Says which path is on screen, or with null that the address bar knows. */
+  /** Says which path a reload should lead to, or with null that the address bar knows. */
   keep: (path: string | null) => void;
 };
 

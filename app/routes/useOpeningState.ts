@@ -6,19 +6,23 @@ import {LINKS} from './links';
 
 const JOURNAL: InitialState = {routes: [{name: 'Tabs', state: {routes: [{name: 'Journal'}]}}]};
 
-function stateOfLaunchLink(): InitialState | undefined {
+type Opening = {path?: string; state?: InitialState};
+
+function openingOfLaunchLink(): Opening {
   const path = launchLink.read();
-  return path ? LINKS.member.getStateFromPath?.(path, LINKS.member.config) : undefined;
+  return path ? {path, state: LINKS.member.getStateFromPath?.(path, LINKS.member.config)} : {};
 }
 
 /** Where a member's screens open: at the Journal after onboarding, and otherwise, once, at the link that opened the app. */
 export function useOpeningState(area: Area): InitialState | undefined {
-  const [seen, setSeen] = useState(() => ({area, state: stateOfLaunchLink()}));
-  useEffect(() => launchLink.keep(null), [area]);
+  const [seen, setSeen] = useState(() => ({area, opening: openingOfLaunchLink()}));
+  // A link that waits for the sign-in is no longer in the address bar, so it is kept for a reload.
+  const waitingPath = area === 'member' ? null : seen.opening.path ?? null;
+  useEffect(() => launchLink.keep(waitingPath), [area, waitingPath]);
   if (seen.area !== area) {
-    const {state} = seen;
-    const afterLeaving = {guest: state, checking: state, onboarding: area === 'member' ? JOURNAL : undefined, member: undefined};
-    setSeen({area, state: afterLeaving[seen.area]});
+    const {opening} = seen;
+    const afterLeaving = {guest: opening, checking: opening, onboarding: area === 'member' ? {state: JOURNAL} : {}, member: {}};
+    setSeen({area, opening: afterLeaving[seen.area]});
   }
-  return area === 'member' ? seen.state : undefined;
+  return area === 'member' ? seen.opening.state : undefined;
 }

@@ -1,5 +1,6 @@
 import {seedEntries, signUp, uploadedEntries} from '@journal/server/testing/testApi';
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {openLink} from '@/components/screens/people/testing/openLink';
 import {fill, launchApp, launchSignedIn, openTab, SERVER_URL, tap} from '@/testing/launchApp';
 import {skipMinutes} from '@/testing/outing';
 import {sampleGymSession} from '@/testing/sampleEntries';
@@ -83,6 +84,19 @@ test('a session with no sets asks, and discarding it leaves nothing', async () =
   await tap('Discard');
   expect(await screen.findByText('Log your first activity')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^Return to your/)).toBeNull();
+});
+
+test('a link to the gym starts nothing, and during a walk the gym leads back to it', async () => {
+  await launchSignedIn();
+  await openLink('gym');
+  await screen.findByText('No session is running');
+  await openLink('tracking/walk');
+  await tap('Start walk');
+  await screen.findByText('Pause');
+  await openLink('gym');
+  await screen.findByText('Finish your walk first');
+  await tap('Return to your walk');
+  expect(await screen.findByLabelText('Pause')).toBeOnTheScreen();
 });
 
 test('the progress charts speak their values', async () => {

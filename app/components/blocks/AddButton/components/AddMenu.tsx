@@ -6,16 +6,20 @@ import {MenuRow} from '@/components/blocks/MenuRow/MenuRow';
 import {RowGroup} from '@/components/blocks/RowGroup/RowGroup';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {useAccount} from '@/hooks/useAccount';
+import {useAppServices} from '@/hooks/useAppServices';
 
 const FORM_SCREENS = {gym: 'Gym', photo: 'PhotoForm', shave: 'ShaveForm', poker: 'PokerForm'} as const;
 
 export const AddMenu: FC<{onClose: () => void}> = ({onClose}) => {
   const navigation = useNavigation();
+  const {recorder} = useAppServices();
   const {menuGolf, menuGym} = useAccount();
   const types = ENTRY_TYPES.filter((type) => (type !== 'golf' || menuGolf) && (type !== 'gym' || menuGym));
 
-  const open = (type: EntryType): void => {
+  const open = async (type: EntryType): Promise<void> => {
     onClose();
+    // If it does not start, the gym screen offers the way on.
+    if (type === 'gym') await recorder.start(type).catch(() => undefined);
     if (isGpsType(type)) navigation.navigate('Tracking', {type});
     else navigation.navigate(FORM_SCREENS[type]);
   };

@@ -1,19 +1,12 @@
-import {type FC, useEffect, useState} from 'react';
-import {Notice} from '@/components/blocks/Notice/Notice';
-import {Page} from '@/components/blocks/Page/Page';
-import {useAppServices} from '@/hooks/useAppServices';
+import type {FC} from 'react';
+import {OpenSessionNotice} from '@/components/blocks/OpenSessionNotice/OpenSessionNotice';
 import {useLiveSession} from '@/hooks/useLiveSession';
+import {IdleGym} from './components/IdleGym';
 import {RunningGym} from './components/RunningGym';
 
-/** Opening it starts a session, unless one is running. */
+/** Opening it starts nothing, since a link or the browser's Forward can open it too. */
 export const GymScreen: FC = () => {
-  const {recorder} = useAppServices();
   const session = useLiveSession();
-  const [refusal, setRefusal] = useState<string>();
-  useEffect(() => {
-    recorder.start('gym').catch((error: Error) => setRefusal(error.message));
-  }, [recorder]);
-
-  if (session?.type === 'gym') return <RunningGym session={session} />;
-  return <Page>{refusal !== undefined && <Notice icon="dumbbell" title="Couldn't start a gym session" message={refusal} />}</Page>;
+  if (!session) return <IdleGym />;
+  return session.type === 'gym' ? <RunningGym session={session} /> : <OpenSessionNotice type={session.type} />;
 };

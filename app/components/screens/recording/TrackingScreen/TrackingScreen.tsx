@@ -1,8 +1,6 @@
 import {ENTRY_KINDS, isGpsType} from '@journal/core/entries/entryKinds';
 import {type FC, useLayoutEffect} from 'react';
-import {FilledButton} from '@/components/blocks/FilledButton/FilledButton';
-import {Notice} from '@/components/blocks/Notice/Notice';
-import {Page} from '@/components/blocks/Page/Page';
+import {OpenSessionNotice} from '@/components/blocks/OpenSessionNotice/OpenSessionNotice';
 import {useLiveSession} from '@/hooks/useLiveSession';
 import {useLocationAccess} from '@/hooks/useLocationAccess';
 import type {ScreenProps} from '@/types/navigation';
@@ -16,18 +14,7 @@ export const TrackingScreen: FC<ScreenProps<'Tracking'>> = ({navigation, route})
   const access = useLocationAccess();
   useLayoutEffect(() => navigation.setOptions({title: ENTRY_KINDS[type].label}), [navigation, type]);
 
-  if (session && session.type !== type) {
-    const {type: openType} = session;
-    const {icon, noun} = ENTRY_KINDS[openType];
-    const returnToIt = (): void => openType === 'gym' ? navigation.replace('Gym') : navigation.setParams({type: openType});
-    return (
-      <Page className="justify-center">
-        <Notice icon={icon} title={`Finish your ${noun} first`} message="Only one activity can run at a time.">
-          <FilledButton label={`Return to your ${noun}`} onPress={returnToIt} />
-        </Notice>
-      </Page>
-    );
-  }
+  if (session && session.type !== type) return <OpenSessionNotice type={session.type} />;
   // An open session stays on screen, so that what it has can still be saved.
   if (!session && (access === 'denied' || access === 'off')) return <AccessPrompt access={access} />;
   return <Tracker type={type} session={session} access={access} />;
