@@ -49,6 +49,9 @@ test("onboarding survives a reload, follows the browser's Back, and ends at the 
   await fillSignIn(page, await signUpNewcomer(serverUrl));
   await tap(page, 'Sign in');
   await page.getByRole('textbox', {name: 'Display name'}).fill('Grace');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asked).dismiss();
   await tap(page, 'Continue');
   await expect(page).toHaveURL('/onboarding/photo');
   await tap(page, 'Skip');
