@@ -28,3 +28,11 @@ test('no view has too many pins, and a place far from the crowd is never left ou
     if (x > 250 && x < view.width) expect(shown).toContain(lonely);
   }), {seed: 3, numRuns: 200});
 });
+
+test('the favoured place is drawn however crowded it is', () => {
+  for (const place of [town[0], town[1], town[500]]) {
+    const view = viewOf(place.lat, place.lng, 8);
+    expect(placesToPin(town, view)).not.toContain(place);
+    expect(placesToPin(town, view, place)).toContain(place);
+  }
+});

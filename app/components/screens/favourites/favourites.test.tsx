@@ -134,3 +134,13 @@ test('of very many favourites, the map draws those around the view', async () =>
   await moveMap({...LAKE, zoom: 12});
   expect(mapPins()).toHaveLength(MOST_PLACE_PINS);
 });
+
+test('the list says when the map cannot draw every favourite, and shows a crowded one there', async () => {
+  const crowd = Array.from({length: MOST_PLACE_PINS + 1}, (_, index) => ({name: `Spot ${index}`}));
+  await openFavourites(await memberWith(crowd));
+  expect(await screen.findByText(/^The map draws up to 100 at a time/)).toBeOnTheScreen();
+  await fill(SEARCH, 'Spot 57');
+  await tap(/^Spot 57,/);
+  await tap('Show on map');
+  await waitFor(() => expect(pinLabels()).toEqual(['Favourite: Spot 57']));
+});

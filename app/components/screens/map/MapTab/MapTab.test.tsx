@@ -98,6 +98,7 @@ describe('the header', () => {
     await openMap([DOOR, offsetBy(900, 0), FAR_AWAY]);
     await tap('List');
     expect(screen.getAllByRole('button', {name: /Run at/})).toHaveLength(2);
+    expect(screen.getByText('2 activities in view')).toBeOnTheScreen();
     await tap('Close');
     await moveMap({lat: 0, lng: 0});
     await tap('List');

@@ -1,4 +1,5 @@
 import type {Favourite} from '@journal/core/places/placeSchemas';
+import {MOST_PLACE_PINS} from '@journal/core/places/placesToPin';
 import {withDistance} from '@journal/core/places/withDistance';
 import type {FC, PropsWithChildren} from 'react';
 import {FlatList, View} from 'react-native';
@@ -8,6 +9,7 @@ import {COLUMN} from '@/components/blocks/Page/Page';
 import {PlaceRow} from '@/components/blocks/PlaceRow/PlaceRow';
 import {RetryNotice} from '@/components/blocks/RetryNotice/RetryNotice';
 import {Spinner} from '@/components/blocks/Spinner/Spinner';
+import {Typography} from '@/components/blocks/Typography/Typography';
 import {useAccount} from '@/hooks/useAccount';
 import {useFavourites} from '@/hooks/useFavourites';
 import {useOwnPosition} from '@/hooks/useOwnPosition';
@@ -18,6 +20,8 @@ type FavouriteListProps = PropsWithChildren<{isHidden: boolean; onPress: (favour
 const EMPTY = (
   <Notice icon="star-outline" title="No favourites yet" message="Search for a city, save your position, or press and hold a spot on the map." />
 );
+
+const CROWDED = `The map draws up to ${MOST_PLACE_PINS} at a time. Zoom in for the others, or choose one here.`;
 
 /** The children stand above the list and scroll with it. */
 export const FavouriteList: FC<FavouriteListProps> = ({isHidden, onPress, children}) => {
@@ -42,6 +46,7 @@ export const FavouriteList: FC<FavouriteListProps> = ({isHidden, onPress, childr
         <View className="gap-m pb-m">
           {children}
           {!isHidden && error && <RetryNotice title={`Couldn't ${favourites ? 'refresh' : 'load'} your favourites`} error={error} onRetry={retry} />}
+          {rows.length > MOST_PLACE_PINS && <Typography variant="caption">{CROWDED}</Typography>}
         </View>
       )}
       ListEmptyComponent={isHidden || error ? null : favourites ? EMPTY : <Spinner label="Loading your favourites" />}

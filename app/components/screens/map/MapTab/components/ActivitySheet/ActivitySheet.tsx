@@ -8,20 +8,20 @@ import type {SelectionActions} from '../../utils/useSelection';
 import {ActivityList} from '../ActivityList/ActivityList';
 import {ActivityRow} from '../ActivityRow/ActivityRow';
 
-type ActivitySheetProps = {listing: Listing; isShown: boolean; actions: SelectionActions};
+type ActivitySheetProps = {listing: Listing; isOfView: boolean; isShown: boolean; actions: SelectionActions};
 
 /** So few rows get a sheet of their own height, which leaves their lit routes in sight. */
 const SHORT_LIST = 8;
 
 /** A sheet would cover the entry that it opens, so it steps aside for the visit and comes back scrolled as it was. */
-export const ActivitySheet: FC<ActivitySheetProps> = ({listing, isShown, actions}) => {
+export const ActivitySheet: FC<ActivitySheetProps> = ({listing, isOfView, isShown, actions}) => {
   const {fontScale} = useWindowDimensions();
   const rows = useMemo(() => layOutRows(listing, fontScale), [listing, fontScale]);
   const [leftAtPx, setLeftAtPx] = useState(0);
   const isLong = rows.length > SHORT_LIST;
   if (!isShown) return null;
   return (
-    <Sheet holdsList={isLong} title={listing.title} onClose={actions.closeList}>
+    <Sheet holdsList={isLong} title={isOfView ? `${listing.title} in view` : listing.title} onClose={actions.closeList}>
       {isLong ? (
         <ActivityList
           rows={rows}

@@ -88,7 +88,7 @@ export const HistoryMap: FC<HistoryMapProps> = ({lastCamera, reveal, onRevealed}
         {!hasPins && content.savedRoutes.length === 0 && <EmptyMapHint isFiltered={Boolean(filter.kinds)} />}
       </View>
       <MapLayers content={content} chosen={chosen} camera={camera} actions={actions} initialCamera={lastCamera ?? aroundLatest} />
-      {listing && <ActivitySheet listing={listing} isShown={isFocused} actions={actions} />}
+      {listing && <ActivitySheet listing={listing} isOfView={listedIds !== chosen?.ids} isShown={isFocused} actions={actions} />}
     </View>
   );
 };

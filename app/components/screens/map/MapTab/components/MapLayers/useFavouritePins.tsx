@@ -33,15 +33,17 @@ export function useFavouritePins(camera: MapCamera, onJump: () => void): Favouri
   const [restingView, setRestingView] = useState<Viewport>();
   const [opened, setOpened] = useState<Favourite>();
   const [newPlace, setNewPlace] = useState<Position>();
+  const [shownId, setShownId] = useState<string>();
 
-  const markers = useMemo(
-    () => favourites && camera.isReady ? placesToPin(favourites, restingView ?? camera.currentView()).map(markerOf) : [],
-    [favourites, camera, restingView],
-  );
+  const markers = useMemo(() => {
+    if (!favourites || !camera.isReady) return [];
+    return placesToPin(favourites, restingView ?? camera.currentView(), favourites.find(({id}) => id === shownId)).map(markerOf);
+  }, [favourites, camera, restingView, shownId]);
 
   const navigation = useNavigation<NavigationProp<TabParams, 'Map'>>();
   const wantedId = useRoute<RouteProp<TabParams, 'Map'>>().params?.favourite;
   const wanted = wantedId === undefined ? undefined : favourites?.find(({id}) => id === wantedId);
+  if (wanted && wanted.id !== shownId) setShownId(wanted.id);
   const isFocused = useIsFocused();
   const jumpTo = useEffectEvent(({lat, lng}: Position) => {
     onJump();
