@@ -181,3 +181,21 @@ test('each kind logged offline syncs later, and is whole on a second device', as
   await expect(second.getByText('13.75 kg × 10')).toBeVisible();
   await second.close();
 });
+
+test('on small phones the deck fills its rows, and a long exercise name leaves its total on one line', async ({page, member}) => {
+  await signIn(page, member);
+  await page.goto('/new/poker');
+  const boxOf = (name) => page.getByRole('button', {name, exact: true}).boundingBox();
+  for (const [width, lastInRow] of [[320, 'Ten'], [360, 'Eight']] as const) {
+    await page.setViewportSize({width, height: 568});
+    await expect.poll(async () => {
+      const [first, last] = [await boxOf('Ace of spades'), await boxOf(`${lastInRow} of spades`)];
+      return [last.y - first.y, last.x + last.width + first.x];
+    }).toEqual([0, expect.closeTo(width, 0)]);
+  }
+
+  await page.goto('/journal');
+  await startExercise(page, 'Single-leg Romanian deadlift with a band', '20');
+  await addSet(page, 1);
+  expect((await page.getByText('10 reps', {exact: true}).boundingBox()).height).toBeLessThan(30);
+});

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {pastInstantSchema} from '../input/pastInstantSchema';
 import {typedNumber} from '../input/typedNumber';
 import {pokerHandSchema} from '../poker/pokerHandSchema';
-import {shaveSchema} from '../shave/shaveSchema';
+import {GUARD_SIZES, shaveSchema} from '../shave/shaveSchema';
 import {entryPhotosSchema, noteSchema} from './entrySchemas';
 
 // Each takes a form's fields as typed and gives a new entry without its id.
@@ -13,7 +13,7 @@ const BY_HAND = {source: 'manual', durationSec: 0} as const;
 export const photoFormSchema = z.object({...details, photos: entryPhotosSchema})
   .transform((fields) => ({...BY_HAND, ...fields, type: 'photo' as const}));
 
-export const shaveFormSchema = z.object({...details, ...shaveSchema.shape})
+export const shaveFormSchema = z.object({...details, ...shaveSchema.shape, guard: z.literal(GUARD_SIZES, 'Choose a guard size')})
   .transform(({guard, area, ...fields}) => ({...BY_HAND, ...fields, type: 'shave' as const, shave: {guard, area}}));
 
 const typedAmount = typedNumber({example: '25.50', unit: /^[$€£¥]|[$€£¥]$/}).pipe(pokerHandSchema.shape.amount);

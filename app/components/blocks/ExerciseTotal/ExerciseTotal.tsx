@@ -8,6 +8,6 @@ import {Typography} from '@/components/blocks/Typography/Typography';
 export const ExerciseTotal: FC<{name: string; sets: GymSet[]}> = ({name, sets}) => (
   <View className="flex-row justify-between gap-m">
     <Typography role="heading" className="shrink font-bold">{name}</Typography>
-    <Typography className="font-semibold">{formatCount(totalRepsOf(sets), 'rep')}</Typography>
+    <Typography className="shrink-0 font-semibold">{formatCount(totalRepsOf(sets), 'rep')}</Typography>
   </View>
 );

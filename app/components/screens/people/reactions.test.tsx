@@ -48,8 +48,9 @@ test('a reaction shows before the server answers, on every screen, and quick cha
   await react('Bone');
   await react('Fire');
   await waitFor(() => expect(shownCounts()).toEqual(['Fire: 1, with yours']));
+  await act(() => services.membership.edit({units: 'mi'}));
   await tap(/A walk/);
-  await screen.findByText(/^Anything within 200 m/);
+  await screen.findByText(/^Anything within 0\.12 mi/);
   expect(shownCounts()).toEqual(['Fire: 1, with yours']);
 
   await clearFaults(SERVER_URL, member.id);

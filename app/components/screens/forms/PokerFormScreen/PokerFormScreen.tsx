@@ -39,7 +39,7 @@ export const PokerFormScreen: FC = () => {
         <FieldRow label="Street reached" isStacked error={fieldErrors.streets}>
           <ChoiceChips label="Street reached" options={streetOptions} value={values.streets} onChange={(streets) => change({streets})} />
         </FieldRow>
-        <FieldRow label="Outcome" error={fieldErrors.outcome}>
+        <FieldRow label="Outcome" isStacked error={fieldErrors.outcome}>
           <ChoiceChips label="Outcome" options={OUTCOME_OPTIONS} value={values.outcome} onChange={(outcome) => change({outcome})} />
         </FieldRow>
         <TextField

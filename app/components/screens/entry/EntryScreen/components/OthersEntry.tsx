@@ -1,3 +1,4 @@
+import {formatDistance} from '@journal/core/format/formatDistance';
 import {HIDDEN_RADIUS_M} from '@journal/core/people/hiddenZones';
 import {useQuery} from '@tanstack/react-query';
 import type {FC} from 'react';
@@ -9,15 +10,15 @@ import {ReactionBar} from '@/components/blocks/ReactionBar/ReactionBar';
 import {RetryNotice} from '@/components/blocks/RetryNotice/RetryNotice';
 import {Spinner} from '@/components/blocks/Spinner/Spinner';
 import {Typography} from '@/components/blocks/Typography/Typography';
+import {useUnits} from '@/hooks/useUnits';
 import {getEntryOptions} from '@/openapi-client/@tanstack/react-query.gen';
 import {isMissing} from '@/utils/ApiGateway/isMissing';
 import {EntryDetail} from './EntryDetail';
 
-const TRIMMING = `Anything within ${HIDDEN_RADIUS_M} m of the start or end is hidden.`;
-
 /** An entry that is not in the member's history: someone else's, unless that history has yet to load. */
 export const OthersEntry: FC<{id: string}> = ({id}) => {
   const {data: entry, error, isPending, refetch} = useQuery({...getEntryOptions({path: {id}}), staleTime: Infinity, gcTime: 0});
+  const trimming = `Anything within ${formatDistance(HIDDEN_RADIUS_M, useUnits())} of the start or end is hidden.`;
   if (isPending) return <Spinner label="Loading the entry" />;
   if (error && !isMissing(error)) return <RetryNotice title="Couldn't load this entry" error={error} onRetry={refetch} />;
   if (!entry || !('author' in entry)) {
@@ -31,7 +32,7 @@ export const OthersEntry: FC<{id: string}> = ({id}) => {
     <Card>
       <AuthorRow author={entry.author} />
       <EntryDetail entry={entry} track={'points' in entry ? entry : undefined} />
-      {'line' in entry && <Typography variant="caption">{entry.line.length ? TRIMMING : `No route to show. ${TRIMMING}`}</Typography>}
+      {'line' in entry && <Typography variant="caption">{entry.line.length ? trimming : `No route to show. ${trimming}`}</Typography>}
       {entry.note !== '' && <Typography className="overflow-hidden">{entry.note}</Typography>}
       <ReactionBar entryId={id} reactions={entry.reactions} />
     </Card>
