@@ -37,6 +37,13 @@ export class SqliteFile {
     this.sqlite?.run('savepoint dying; rollback');
   }
 
+  /** All databases of a process share 4,096 file handles. */
+  discard(): void {
+    this.life++;
+    this.sqlite?.close();
+    this.sqlite = undefined;
+  }
+
   count(table: string): number {
     return this.sqlite!.exec(`select count(*) from ${table}`)[0]!.values[0]![0] as number;
   }

@@ -37,7 +37,10 @@ export class Simulation {
       await this.recover();
       await this.checkOutcome({authorization: `Bearer ${token}`});
     } finally {
-      for (const device of this.devices) device.kill();
+      for (const device of this.devices) {
+        device.kill();
+        device.database.discard();
+      }
       for (const flight of this.network.flights) flight.reject(new Error('The run is over'));
     }
   }
