@@ -3,7 +3,7 @@ import {DOOR, FIVE_STARTS, offsetBy, pileOf} from '@journal/core/mapView/testing
 import {expect, test} from './support/fixtures';
 import {closestPx, drawnPins, openMap, scrollToRow} from './support/mapSteps';
 import {openTab, tap} from './support/steps';
-import {mapCanvas, mapPins, restingView, steerMap} from './support/webMap';
+import {colorAt, mapCanvas, mapPins, restingView, steerMap} from './support/webMap';
 
 test.use({timezoneId: 'UTC'});
 
@@ -68,6 +68,17 @@ test('a click on a route opens it, and Show on map brings it out of its pile', a
   await expect(mapPins(page)).toHaveAccessibleName('Run, Fri 20 Jun 2025, 400 m');
   await expect(mapPins(page)).toBeInViewport();
 });
+
+for (const isFetched of [true, false]) {
+  test(`routes are drawn when the script of their worker ${isFetched ? 'loads' : 'is out of reach'}`, async ({page, context, serverUrl, member}) => {
+    if (!isFetched) await context.route(/lineWorker/, (route) => route.abort());
+    // Then only the worker can draw them.
+    else await page.addInitScript(() => Object.defineProperty(Worker.prototype, 'onerror', {set: () => {}}));
+    const [outing] = await openMap({page, serverUrl, member}, [{...DOOR, bearing: 180}]);
+    const onRoute = toScreen(outing.points[2], await restingView(page));
+    await expect.poll(() => colorAt(page, onRoute)).toBe('#e4570f');
+  });
+}
 
 test('the map fills a wide window, and keeps its camera through a change of tab and a reload', async ({page, serverUrl, member}) => {
   await page.setViewportSize({width: 1400, height: 900});

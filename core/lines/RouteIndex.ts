@@ -37,7 +37,7 @@ export class RouteIndex {
   private chosen?: {ids: ReadonlySet<string>; layers: Layer[]};
 
   /** Work on the routes that `previous` also has is carried over, and their lines keep their identity. */
-  constructor(routes: readonly Route[], previous?: RouteIndex) {
+  constructor(readonly routes: readonly Route[], previous?: RouteIndex) {
     this.store = previous?.store ?? new PieceStore();
     for (const route of routes) {
       const known = previous?.shapes.get(route.id);
@@ -63,6 +63,11 @@ export class RouteIndex {
     };
     const layers = (ids ? this.chosen!.layers : this.layers).filter(({kind}) => !types || types.has(kind));
     return layers.every((layer) => layer.collect(search)) ? search.found : undefined;
+  }
+
+  /** Decodes every route now, and not when it is first needed. */
+  decode(): void {
+    this.shapes.forEach((shape) => shape.decode());
   }
 
   /** Every route under a press, mounted or not, in the order they were given. */

@@ -1,4 +1,8 @@
+import {prepareLineFinder} from '@/utils/LineFinder/startLineFinder.web';
 import {loadWebMap} from '../components/MapEngine/loadWebMap';
 
-/** Starts MapLibre while the app waits for something else. A failure shows when a map is opened, which tries again. */
-export const prepareMap = (): void => void loadWebMap().catch(() => undefined);
+/** Starts MapLibre and the lines' worker while the app waits for something else. A failure shows when a map is opened, which tries again. */
+export function prepareMap(): void {
+  loadWebMap().catch(() => undefined);
+  prepareLineFinder();
+}

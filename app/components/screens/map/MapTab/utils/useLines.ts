@@ -1,7 +1,6 @@
 import type {FannedStart} from '@journal/core/clustering/pinTypes';
-import type {Viewport} from '@journal/core/geo/mercator';
 import type {Chosen} from '@journal/core/mapView/choice';
-import {startTransition, useMemo, useRef, useState} from 'react';
+import {useMemo, useRef} from 'react';
 import type {MapLine} from '@/components/blocks/MapSurface/types/MapLine';
 import type {ViewChange} from '@/components/blocks/MapSurface/types/MapSurfaceProps';
 import {useRouteLines} from '@/hooks/useRouteLines';
@@ -13,10 +12,8 @@ const GESTURE_STEP_MS = 300;
 type Lines = {lines: readonly MapLine[]; followView: (change: ViewChange) => void};
 
 export function useLines({routeIndex, routeTypes: types}: IndexedContent, chosen: Chosen | null, fan: readonly FannedStart[]): Lines {
-  const [view, setView] = useState<Viewport | null>(null);
   const steppedAt = useRef(0);
-  const all = useRouteLines(routeIndex, view, {types});
-  const lit = useRouteLines(routeIndex, chosen && view, {types, ids: chosen?.ids});
+  const [{all, lit}, showView] = useRouteLines(routeIndex, {types, ids: chosen?.ids});
 
   const leaders = useMemo(() => fan
     .filter(({lat, lng, origin}) => lat !== origin.lat || lng !== origin.lng)
@@ -27,12 +24,10 @@ export function useLines({routeIndex, routeTypes: types}: IndexedContent, chosen
     ? [...all.map((line) => ({...line, emphasis: 'dimmed' as const})), ...lit.map((line) => ({...line, emphasis: 'lit' as const})), ...leaders]
     : all, [all, lit, leaders, hasChoice]);
 
-  const followView = ({view: next, isResting, isByMember}: ViewChange): void => {
+  const followView = ({view, isResting, isByMember}: ViewChange): void => {
     if (!isResting && !(isByMember && Date.now() - steppedAt.current >= GESTURE_STEP_MS)) return;
     steppedAt.current = Date.now();
-    // As a transition, the lines' work does not share a task with the pins'. The first lines cannot wait.
-    if (view) startTransition(() => setView(next));
-    else setView(next);
+    showView(view);
   };
 
   return {lines, followView};

@@ -1,0 +1,1 @@
+export {findInSlices as startLineFinder} from './utils/findInSlices';

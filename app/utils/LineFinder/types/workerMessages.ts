@@ -1,0 +1,10 @@
+import type {Viewport} from '@journal/core/geo/mercator';
+import type {Route, RouteChoice, RouteLine} from '@journal/core/lines/route';
+
+/** Routes and the choice are slow to copy, so each is sent only when it changes. */
+export type WorkerOrder = {serial: number; view?: Viewport; routes?: Route[]; choice?: RouteChoice};
+
+/** Latitude and longitude by turns. */
+export type PackedLine = Omit<RouteLine, 'points'> & {degrees: Float64Array};
+
+export type WorkerAnswer = {serial: number; all: PackedLine[]; lit: PackedLine[]};

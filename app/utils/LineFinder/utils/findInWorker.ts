@@ -1,0 +1,39 @@
+import type {FoundLines, LineFinder, LineOrder} from '../types/LineFinder';
+import type {WorkerAnswer, WorkerOrder} from '../types/workerMessages';
+import {findInSlices} from './findInSlices';
+import {unpackLines} from './packedLines';
+
+/** Works on a thread of its own, which has its own copy of the routes. */
+export function findInWorker(worker: Worker): LineFinder {
+  let last: LineOrder | undefined;
+  let serial = 0;
+  let shown: FoundLines = {all: [], lit: []};
+  let offlineFinder: LineFinder | undefined;
+
+  worker.onmessage = ({data}: MessageEvent<WorkerAnswer>): void => {
+    if (data.serial === serial) last?.onFound(shown = {all: unpackLines(data.all, shown.all), lit: unpackLines(data.lit, shown.lit)});
+  };
+  // The worker's script cannot be fetched while the server is out of reach.
+  worker.onerror = (): void => {
+    offlineFinder ??= findInSlices();
+    if (last) offlineFinder.find(last);
+  };
+
+  return {
+    find(order) {
+      if (offlineFinder) return offlineFinder.find(last = order);
+      const {index, view, types, ids} = order;
+      worker.postMessage({
+        serial: ++serial,
+        view,
+        routes: index === last?.index ? undefined : index.routes.map(({id, type, line}) => ({id, type, line})),
+        choice: types === last?.types && ids === last?.ids ? undefined : {types, ids},
+      } satisfies WorkerOrder);
+      last = order;
+    },
+    stop() {
+      worker.terminate();
+      offlineFinder?.stop();
+    },
+  };
+}

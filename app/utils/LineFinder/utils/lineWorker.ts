@@ -1,0 +1,16 @@
+import {RouteIndex} from '@journal/core/lines/RouteIndex';
+import type {LineQuery} from '../types/LineFinder';
+import type {WorkerAnswer, WorkerOrder} from '../types/workerMessages';
+import {linesFor} from './linesFor';
+import {packLine} from './packedLines';
+
+let query: LineQuery = {index: new RouteIndex([])};
+
+globalThis.onmessage = ({data: {serial, view, routes, choice}}: MessageEvent<WorkerOrder>): void => {
+  query = {...query, ...choice, view, index: routes ? new RouteIndex(routes, query.index) : query.index};
+  const found = linesFor(query, () => false);
+  // Until the map has a size, there is this much to get on with.
+  if (!found) return query.index.decode();
+  const answer: WorkerAnswer = {serial, all: found.all.map(packLine), lit: found.lit.map(packLine)};
+  globalThis.postMessage(answer, {transfer: [...answer.all, ...answer.lit].map(({degrees}) => degrees.buffer)});
+};
