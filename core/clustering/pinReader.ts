@@ -1,15 +1,13 @@
-import {ENTRY_TYPES, GPS_TYPES} from '../entries/entryKinds';
+import {GPS_TYPES} from '../entries/entryKinds';
 import type {PinTree} from './layOutTree';
 import type {LineUp} from './lineUpStarts';
 import type {Pin} from './pinTypes';
-
-const ONE_OF = Object.fromEntries(ENTRY_TYPES.map((type) => [type, Object.freeze({[type]: 1})]));
 
 /** Gives the pin that a node is at a merge radius. */
 type PinReader = (node: number, radius: number) => Pin;
 
 /** The reader is one function, as calls are a large part of a query on Hermes. */
-export function pinReader({gaps, branchEnds, runStarts, runEnds}: PinTree, {starts, ids, degrees, types, tallies}: LineUp): PinReader {
+export function pinReader({gaps, branchEnds, runStarts, runEnds}: PinTree, {ids, degrees, types, tallies}: LineUp): PinReader {
   const columns = types.length;
   const spelledOut = GPS_TYPES.length;
   return (node, radius) => {
@@ -18,12 +16,6 @@ export function pinReader({gaps, branchEnds, runStarts, runEnds}: PinTree, {star
     let left = 0;
     for (let child = node + 1, branchEnd = branchEnds[node]!; child < branchEnd && gaps[child]! >= radius; child = branchEnds[child]!) left = child;
     const end = left ? runStarts[left]! : runEnds[node]!;
-
-    const id = ids[first]!;
-    const lat = degrees[2 * first]!;
-    const lng = degrees[2 * first + 1]!;
-    const count = end - first;
-    if (count === 1) return {id, lat, lng, count, typeCounts: ONE_OF[starts[first]!.type]!};
 
     const rows = tallies;
     const from = first * columns;
@@ -38,6 +30,6 @@ export function pinReader({gaps, branchEnds, runStarts, runEnds}: PinTree, {star
       golf: rows[to + 5]! - rows[from + 5]!,
     };
     for (let column = spelledOut; column < columns; column++) typeCounts[types[column]!] = rows[to + column]! - rows[from + column]!;
-    return {id, lat, lng, count, typeCounts};
+    return {id: ids[first]!, lat: degrees[2 * first]!, lng: degrees[2 * first + 1]!, count: end - first, typeCounts};
   };
 }

@@ -15,8 +15,9 @@ describe('rule 6', () => {
 
   it.each([HOME, {lat: 0, lng: 0}, {lat: 90, lng: 180}, {lat: -90, lng: -180}])('shows one start at %o at every zoom', (place) => {
     const index = buildPinIndex(toStarts([place]));
+    const typeCounts = {walk: 1, run: 0, bike: 0, kayak: 0, wheelchair: 0, golf: 0};
     for (const zoom of [0, 9.5, 21]) {
-      expect(index.pinsIn({...place, zoom, ...PHONE})).toEqual([{id: 's0', ...place, count: 1, typeCounts: {walk: 1}}]);
+      expect(index.pinsIn({...place, zoom, ...PHONE})).toEqual([{id: 's0', ...place, count: 1, typeCounts}]);
     }
   });
 
