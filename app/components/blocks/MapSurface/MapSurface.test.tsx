@@ -10,7 +10,7 @@ import {MapSurface} from './MapSurface';
 import type {MapLine} from './types/MapLine';
 import type {MapHandle, MapSurfaceProps} from './types/MapSurfaceProps';
 import {CAPTURE_PATIENCE_MS} from './utils/captureOrGiveUp';
-import {GLIDE_MS} from './utils/useGlide';
+import {GLIDE_MS} from './utils/Glider';
 
 jest.mock('@/hooks/useUnits', () => ({useUnits: () => 'km'}));
 

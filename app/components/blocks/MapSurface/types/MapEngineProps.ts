@@ -11,8 +11,6 @@ import type {Camera} from './MapSurfaceProps';
 /** A marker that has left the list stays, deaf and mute, until it has glided to its last position. */
 export type ShownMarker = MapMarker & {glideFrom?: Position; isLeaving?: boolean};
 
-export type MarkerProps = {marker: ShownMarker; onPress: (id: string) => void; onGone: (id: string) => void};
-
 export type EngineHandle = {
   moveTo: (camera: Camera, durationMs: number) => void;
   capture: () => Promise<string | undefined>;
@@ -32,8 +30,8 @@ export type MapEngineProps = {
   ownPosition?: Position | null;
   isStill: boolean;
   bottomInset: number;
-  onMarkerPress: MarkerProps['onPress'];
-  onMarkerGone: MarkerProps['onGone'];
+  onMarkerPress: (id: string) => void;
+  onMarkerGone: (id: string) => void;
   onPress: (position: Position) => void;
   onLongPress: (position: Position) => void;
 };

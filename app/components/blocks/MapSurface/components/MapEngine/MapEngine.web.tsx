@@ -1,6 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
 import {type FC, useEffect, useState} from 'react';
-import {getConfigOptions} from '@/openapi-client/@tanstack/react-query.gen';
 import type {MapEngineProps} from '../../types/MapEngineProps';
 import {SketchMap} from '../SketchMap/SketchMap';
 import {loadedWebMap, loadWebMap} from './loadWebMap';
@@ -9,12 +7,11 @@ export const MapEngine: FC<MapEngineProps> = (props) => {
   // Not React.lazy: Suspense holds back what has loaded for up to 300 ms after showing a fallback.
   const [chunk, setChunk] = useState(loadedWebMap);
   const [failure, setFailure] = useState<string>();
-  const basemapUrl = useQuery({...getConfigOptions(), staleTime: Infinity}).data?.basemapUrl ?? undefined;
 
   useEffect(() => {
     loadWebMap().then(setChunk, () => setFailure("Couldn't load the map. Showing routes only"));
   }, []);
 
   if (failure) return <SketchMap {...props} reason={failure} />;
-  return chunk && <chunk.WebMap {...props} basemapUrl={basemapUrl} onUnsupported={() => setFailure('No streets: WebGL is off in this browser')} />;
+  return chunk && <chunk.WebMap {...props} onUnsupported={() => setFailure('No streets: WebGL is off in this browser')} />;
 };

@@ -1,17 +1,26 @@
-import {type FC, memo, useRef} from 'react';
+import {type FC, memo, useLayoutEffect, useRef} from 'react';
 import type {MapMarker} from 'react-native-maps';
-import type {MarkerProps} from '../../types/MapEngineProps';
+import {useReducedMotion} from '@/hooks/useReducedMotion';
+import type {ShownMarker} from '../../types/MapEngineProps';
 import {MARKER_SIZE} from '../../types/MapMarker';
+import {Glider} from '../../utils/Glider';
 import {isSameMarker} from '../../utils/isSameMarker';
 import {layerOf} from '../../utils/markerLayers';
-import {useGlide} from '../../utils/useGlide';
 import {FaceMarker} from './FaceMarker';
 import {toLatLng} from './regions';
 
-const GlidingPin: FC<MarkerProps> = (props) => {
+type PhonePinProps = {marker: ShownMarker; onPress: (id: string) => void; onGone: (id: string) => void};
+
+const GlidingPin: FC<PhonePinProps> = (props) => {
   const {id, position, face, faceKey, label, isLeaving} = props.marker;
   const marker = useRef<MapMarker>(null);
-  useGlide(props, (place) => marker.current?.setCoordinates(toLatLng(place)));
+  const glider = useRef<Glider>(null);
+  const isReduced = useReducedMotion();
+  useLayoutEffect(() => {
+    glider.current ??= new Glider(props.marker, (place) => marker.current?.setCoordinates(toLatLng(place)));
+    glider.current.follow(props.marker, isReduced, props.onGone);
+  }, [props.marker, props.onGone, isReduced]);
+  useLayoutEffect(() => () => glider.current?.stop(), []);
 
   return (
     <FaceMarker
@@ -28,4 +37,4 @@ const GlidingPin: FC<MarkerProps> = (props) => {
   );
 };
 
-export const PhonePin = memo(GlidingPin, isSameMarker);
+export const PhonePin = memo<PhonePinProps>(GlidingPin, isSameMarker);

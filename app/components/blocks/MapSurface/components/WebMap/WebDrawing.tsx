@@ -2,20 +2,14 @@ import type {GeoJSONSource, MapLibreMap} from 'maplibre-gl';
 import {type FC, useEffect, useLayoutEffect, useRef} from 'react';
 import type {MapEngineProps} from '../../types/MapEngineProps';
 import {type Drawing, lineChanges} from './lineChanges';
-import {paintMap} from './paintMap';
 import {markBusy} from './watchCamera';
 
-type WebDrawingProps = Pick<MapEngineProps, 'lines' | 'dots' | 'mapStyle'> & {map: MapLibreMap; basemapUrl: string | undefined};
+type WebDrawingProps = Pick<MapEngineProps, 'lines' | 'dots' | 'mapStyle'> & {map: MapLibreMap};
 
 /** Keeps the canvas in step with the props. Mount it once the map's style has loaded. */
-export const WebDrawing: FC<WebDrawingProps> = ({map, lines, dots, mapStyle, basemapUrl}) => {
+export const WebDrawing: FC<WebDrawingProps> = ({map, lines, dots, mapStyle}) => {
   const drawn = useRef<Drawing>({lines: [], mapStyle});
   const drawnDots = useRef<typeof dots>([]);
-
-  useEffect(() => {
-    markBusy(map);
-    paintMap(map, mapStyle, basemapUrl);
-  }, [map, mapStyle, basemapUrl]);
 
   // Sent with the render, so that the worker has the lines before the map's next frame.
   useLayoutEffect(() => {

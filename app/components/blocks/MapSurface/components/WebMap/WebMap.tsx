@@ -5,23 +5,22 @@ import {flushSync} from 'react-dom';
 import useLatestCallback from 'use-latest-callback';
 import type {MapEngineProps} from '../../types/MapEngineProps';
 import {MAP_COLORS} from '../../utils/mapColors';
-import {MapFooter} from '../MapFooter/MapFooter';
 import {captureMap} from './captureMap';
 import {createMap, toMapLibre} from './createMap';
 import {BY_APP, watchCamera} from './watchCamera';
 import {watchPresses} from './watchPresses';
 import {WebDrawing} from './WebDrawing';
+import {WebGround} from './WebGround';
 import {WebMarkers} from './WebMarkers';
 
 export {startMapLibre} from './createMap';
 
-export type WebMapProps = MapEngineProps & {basemapUrl: string | undefined; onUnsupported: () => void};
+export type WebMapProps = MapEngineProps & {onUnsupported: () => void};
 
-export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, basemapUrl, ...props}) => {
+export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, ...props}) => {
   const [map, setMap] = useState<MapLibreMap>();
   const [isStyled, setStyled] = useState(false);
   const [firstSize] = useState(size);
-  const credits = basemapUrl ? '© OpenStreetMap contributors · GeoNames' : 'Natural Earth · GeoNames';
   const colors = MAP_COLORS[mapStyle];
 
   const open = useLatestCallback((container: HTMLElement): MapLibreMap | undefined => {
@@ -50,15 +49,15 @@ export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, basemapUrl, 
 
   useImperativeHandle(ref, () => map && {
     moveTo: (camera, duration) => map.easeTo({...toMapLibre(camera), duration}, BY_APP),
-    capture: () => captureMap(map, credits, colors),
-  }, [map, credits, colors]);
+    capture: () => captureMap(map, colors),
+  }, [map, colors]);
 
   return (
     <>
       <div ref={attach} aria-busy style={{'--map-focus': colors.ink, 'isolation': 'isolate'} as CSSProperties} />
-      {map && isStyled && <WebDrawing map={map} lines={props.lines} dots={props.dots} mapStyle={mapStyle} basemapUrl={basemapUrl} />}
+      {map && isStyled && <WebDrawing map={map} lines={props.lines} dots={props.dots} mapStyle={mapStyle} />}
       {map && <WebMarkers {...props} map={map} feed={feed} />}
-      <MapFooter feed={feed} bottomInset={props.bottomInset} note={credits} />
+      {map && isStyled && <WebGround map={map} feed={feed} mapStyle={mapStyle} bottomInset={props.bottomInset} />}
     </>
   );
 };

@@ -5,12 +5,15 @@ import {LAYERS} from '../../utils/markerLayers';
 import type {ViewFeed} from '../../utils/ViewFeed';
 import {OwnDot} from '../OwnDot/OwnDot';
 import {OwnRipple, RIPPLE_SIZE} from '../OwnRipple/OwnRipple';
-import {usePlacement} from './usePlacement';
+import {placeElement} from './placeElement';
 
 export const WebOwnPosition: FC<{feed: ViewFeed; position: Position}> = ({feed, position}) => {
   const element = useRef<HTMLDivElement>(null);
-  const place = usePlacement(feed, element, position);
-  useLayoutEffect(() => place(position), [place, position]);
+  useLayoutEffect(() => {
+    const place = (): void => placeElement(element.current!, position, feed.view);
+    place();
+    return feed.subscribe(place);
+  }, [feed, position]);
 
   return (
     <div ref={element} className="map-marker" style={{zIndex: LAYERS.ownPosition}}>

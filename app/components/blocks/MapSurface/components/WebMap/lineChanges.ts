@@ -8,8 +8,13 @@ export type Drawing = {lines: readonly MapLine[]; mapStyle: MapStyle};
 
 /** Longitudes run on past ±180, so that a line crosses the date line the short way. */
 function coordinatesOf({points}: MapLine): number[][] {
-  let previous = points[0]!.lng;
-  return points.map(({lat, lng}) => [previous = Math.abs(lng - previous) > 180 ? lngNear(lng, previous) : lng, lat]);
+  const coordinates = new Array<number[]>(points.length);
+  for (let index = 0, previous = points[0]!.lng; index < points.length; index++) {
+    const {lat, lng} = points[index]!;
+    previous = lng - previous > 180 || previous - lng > 180 ? lngNear(lng, previous) : lng;
+    coordinates[index] = [previous, lat];
+  }
+  return coordinates;
 }
 
 function featureOf(line: MapLine, mapStyle: MapStyle): Feature {

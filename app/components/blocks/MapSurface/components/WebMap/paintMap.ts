@@ -15,6 +15,9 @@ function gridSquare(color: string): ImageData {
   return pen.getImageData(0, 0, GRID_PX, GRID_PX);
 }
 
+export const creditsOf = ({hasStreets}: {hasStreets: boolean}): string =>
+  hasStreets ? '© OpenStreetMap contributors · GeoNames' : 'Natural Earth · GeoNames';
+
 /** Replaces the layers and keeps the sources, so that a change of style fetches nothing. */
 export function paintMap(map: MapLibreMap, mapStyle: MapStyle, basemapUrl: string | undefined): void {
   const colors = MAP_COLORS[mapStyle];

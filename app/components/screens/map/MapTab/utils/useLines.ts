@@ -12,7 +12,7 @@ const GESTURE_STEP_MS = 300;
 type Lines = {lines: readonly MapLine[]; followView: (change: ViewChange) => void};
 
 export function useLines({routeIndex, routeTypes: types}: IndexedContent, chosen: Chosen | null, fan: readonly FannedStart[]): Lines {
-  const steppedAt = useRef(0);
+  const steppedAt = useRef<number>(undefined);
   const [{all, lit}, showView] = useRouteLines(routeIndex, {types, ids: chosen?.ids});
 
   const leaders = useMemo(() => fan
@@ -25,8 +25,9 @@ export function useLines({routeIndex, routeTypes: types}: IndexedContent, chosen
     : all, [all, lit, leaders, hasChoice]);
 
   const followView = ({view, isResting, isByMember}: ViewChange): void => {
+    steppedAt.current ??= Date.now();
     if (!isResting && !(isByMember && Date.now() - steppedAt.current >= GESTURE_STEP_MS)) return;
-    steppedAt.current = Date.now();
+    steppedAt.current = isResting ? undefined : Date.now();
     showView(view);
   };
 
