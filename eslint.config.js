@@ -8,7 +8,12 @@ const APP_LAYERS = ['routes', 'components', 'hooks', 'utils', 'db', 'openapi-cli
 const banImports = (files, group, message) => ({
   files,
   ignores: TESTS,
-  rules: {'no-restricted-imports': ['error', {patterns: [{group, message}, {group: ['../../../*'], message: 'Use @/ or a package name.'}]}]},
+  rules: {
+    'no-restricted-imports': ['error', {
+      paths: [{name: 'date-fns', message: 'Import from date-fns/<function>, or Metro bundles and runs all of it.'}],
+      patterns: [{group, message}, {group: ['../../../*'], message: 'Use @/ or a package name.'}],
+    }],
+  },
 });
 
 export default defineConfig([

@@ -1,4 +1,5 @@
-import {startOfToday, startOfTomorrow} from 'date-fns';
+import {startOfToday} from 'date-fns/startOfToday';
+import {startOfTomorrow} from 'date-fns/startOfTomorrow';
 import {useEffect, useState} from 'react';
 
 /** The start of the current day; it moves on at midnight in an app that is left open. */

@@ -1,4 +1,5 @@
-import {lightFormat, startOfISOWeek} from 'date-fns';
+import {lightFormat} from 'date-fns/lightFormat';
+import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 
 /** Both are written "2027-01-06"; a week is named by its Monday. */
 export type LocalDate = {day: string; week: string};

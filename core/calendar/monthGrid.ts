@@ -1,4 +1,7 @@
-import {eachDayOfInterval, endOfMonth, getISODay, startOfMonth} from 'date-fns';
+import {eachDayOfInterval} from 'date-fns/eachDayOfInterval';
+import {endOfMonth} from 'date-fns/endOfMonth';
+import {getISODay} from 'date-fns/getISODay';
+import {startOfMonth} from 'date-fns/startOfMonth';
 import type {Achievement} from '../achievements/achievementsOf';
 import {ENTRY_TYPES, type EntryType} from '../entries/entryKinds';
 import {entriesOnDays} from './entriesOnDays';

@@ -1,4 +1,3 @@
-// Pins word their labels in the middle of a zoom, and loading `format` or the whole of date-fns there drops frames.
 import {isThisYear} from 'date-fns/isThisYear';
 import {isToday} from 'date-fns/isToday';
 import {isYesterday} from 'date-fns/isYesterday';

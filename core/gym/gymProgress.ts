@@ -1,4 +1,4 @@
-import {subWeeks} from 'date-fns';
+import {subWeeks} from 'date-fns/subWeeks';
 import {entriesOnDays} from '../calendar/entriesOnDays';
 import {localDateOf} from '../calendar/localDate';
 import type {EntrySummary, SummaryOf} from '../entries/entrySchemas';

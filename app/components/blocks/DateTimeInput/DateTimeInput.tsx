@@ -1,6 +1,6 @@
 import {formatDay, formatTime} from '@journal/core/format/formatInstant';
 import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
-import {endOfToday} from 'date-fns';
+import {endOfToday} from 'date-fns/endOfToday';
 import type {FC} from 'react';
 import {Platform, View} from 'react-native';
 import {Tappable} from '@/components/blocks/Tappable/Tappable';

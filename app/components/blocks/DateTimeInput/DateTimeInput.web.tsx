@@ -1,4 +1,5 @@
-import {endOfToday, format} from 'date-fns';
+import {endOfToday} from 'date-fns/endOfToday';
+import {format} from 'date-fns/format';
 import {type FC, useState} from 'react';
 import type {DateTimeInputProps} from './types/DateTimeInputProps';
 

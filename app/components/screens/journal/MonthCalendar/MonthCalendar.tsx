@@ -2,7 +2,8 @@ import {achievementsOf, achievementTitle} from '@journal/core/achievements/achie
 import {localDateOf} from '@journal/core/calendar/localDate';
 import {monthGrid} from '@journal/core/calendar/monthGrid';
 import {ENTRY_KINDS} from '@journal/core/entries/entryKinds';
-import {addMonths, format} from 'date-fns';
+import {addMonths} from 'date-fns/addMonths';
+import {format} from 'date-fns/format';
 import {type FC, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {Card} from '@/components/blocks/Card/Card';

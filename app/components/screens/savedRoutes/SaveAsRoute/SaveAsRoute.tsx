@@ -1,7 +1,7 @@
 import {ENTRY_KINDS} from '@journal/core/entries/entryKinds';
 import type {GpsSummary, RoutePoint} from '@journal/core/entries/entrySchemas';
 import {useNavigation} from '@react-navigation/native';
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import {randomUUID} from 'expo-crypto';
 import {type FC, useState} from 'react';
 import {MenuRow} from '@/components/blocks/MenuRow/MenuRow';

@@ -1,7 +1,8 @@
 import {ENTRY_KINDS} from '@journal/core/entries/entryKinds';
 import {formatCount} from '@journal/core/format/formatCount';
 import type {WeekCount} from '@journal/core/gym/gymProgress';
-import {format, parseISO} from 'date-fns';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
 import type {FC} from 'react';
 import {View} from 'react-native';
 import Svg, {Rect} from 'react-native-svg';

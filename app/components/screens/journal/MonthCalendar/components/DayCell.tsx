@@ -1,7 +1,7 @@
 import {achievementTitle} from '@journal/core/achievements/achievementsOf';
 import type {CalendarDay} from '@journal/core/calendar/monthGrid';
 import {ENTRY_KINDS} from '@journal/core/entries/entryKinds';
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import type {FC} from 'react';
 import {View} from 'react-native';
 import {Icon} from '@/components/blocks/Icon/Icon';
