@@ -8,9 +8,11 @@ import {readSettings} from '@journal/server/settings';
 import {runCommand} from '@journal/server/StartupError';
 import {addSampleMembers} from './demo/addSampleMembers';
 import {generateHistory} from './demo/generateHistory';
+import {HOME_ORIGIN} from './demo/planHabits';
 
 const DEMO_DIR = 'demo-data';
 const OUTINGS = 1500;
+const HOME_IN_PERTH = {...HOME_ORIGIN, cityId: 2063523};
 const SIGN_IN = {email: 'demo@example.com', password: 'ten-years-of-walks'};
 
 async function seedOnce({db, files, tidy}: OpenStores): Promise<void> {
@@ -19,7 +21,8 @@ async function seedOnce({db, files, tidy}: OpenStores): Promise<void> {
   // One transaction, so that an interrupted run is made again whole.
   await db.transaction(async (tx) => {
     const memberId = await registerMember(tx, SIGN_IN);
-    await editAccount({db: tx, files}, memberId, {displayName: 'Demo member', onboardingDone: true, tourDone: true, menuGolf: true});
+    const account = {displayName: 'Demo member', home: HOME_IN_PERTH, onboardingDone: true, tourDone: true, menuGolf: true};
+    await editAccount({db: tx, files}, memberId, account);
     await importEntries(tx, memberId, generateHistory({outings: OUTINGS}));
     await addSampleMembers({db: tx, files}, memberId);
   });

@@ -9,7 +9,7 @@ import {planGolfRound, planLap, planPaddle, planStreetCourse} from './planCourse
 export type Habit = {type: GpsType; origin: Position; share: number; nextCourse: () => Spot[]};
 
 /** Herdsman Lake in Perth. The streets around it are made up. */
-const HOME_ORIGIN = {lat: -31.92, lng: 115.806};
+export const HOME_ORIGIN = {lat: -31.92, lng: 115.806};
 const BIG_LAKE = {east: -80, north: 30, halfWidth: 1020, halfHeight: 1260};
 const SMALL_LAKE = {east: 2060, north: -1040, halfWidth: 680, halfHeight: 660};
 const GOLF_COURSE = {east: -2420, north: -720, halfWidth: 760, halfHeight: 480};

@@ -55,11 +55,19 @@ test('with location denied, distances are from home and in the member’s units'
   phoneLocation.answers.foreground = 'denied';
   await openFavourites(await memberWith([{name: 'Café'}], {units: 'mi', home: {lat: -31.95, lng: 115.8, cityId: 2063523}}));
   expect(await findRow(`Café, ${IN_PERTH}, 2.07 mi`)).toBeOnTheScreen();
+  expect(screen.queryByText(/to see distances/)).toBeNull();
   await tap('Save my position');
   expect(await screen.findByText(/^Couldn't find you/)).toBeOnTheScreen();
   await fill(SEARCH, 'CAFE');
   await screen.findByText(/GeoNames/);
   expect(await findRow(`Café, ${IN_PERTH}, 2.07 mi`)).toBeOnTheScreen();
+});
+
+test('with neither a position nor a home, the list says how to get distances', async () => {
+  phoneLocation.answers.foreground = 'denied';
+  await openFavourites(await memberWith([{name: 'Café'}]));
+  expect(await findRow(`Café, ${IN_PERTH}`)).toBeOnTheScreen();
+  expect(screen.getByText(/set your home in Settings, to see distances/)).toBeOnTheScreen();
 });
 
 test('a save that fails keeps the name, and one whose reply is lost makes one favourite', async () => {

@@ -2,7 +2,6 @@ import type {Position} from '@journal/core/geo/position';
 import type {Favourite} from '@journal/core/places/placeSchemas';
 import {type FC, useState} from 'react';
 import {PlaceSearch} from '@/components/blocks/PlaceSearch/PlaceSearch';
-import {useLocationAccess} from '@/hooks/useLocationAccess';
 import type {ScreenProps} from '@/types/navigation';
 import {FavouriteSheet} from '../FavouriteSheet/FavouriteSheet';
 import {NewFavouriteSheet} from '../NewFavouriteSheet/NewFavouriteSheet';
@@ -12,7 +11,6 @@ export const FavouritesScreen: FC<ScreenProps<'Favourites'>> = ({navigation}) =>
   const [typed, setTyped] = useState('');
   const [newPlace, setNewPlace] = useState<Position>();
   const [opened, setOpened] = useState<Favourite>();
-  useLocationAccess();
 
   const showOnMap = ({id}: Favourite): void => {
     setOpened(undefined);

@@ -12,6 +12,7 @@ import {Spinner} from '@/components/blocks/Spinner/Spinner';
 import {Typography} from '@/components/blocks/Typography/Typography';
 import {useAccount} from '@/hooks/useAccount';
 import {useFavourites} from '@/hooks/useFavourites';
+import {useLocationAccess} from '@/hooks/useLocationAccess';
 import {useOwnPosition} from '@/hooks/useOwnPosition';
 import {classNames} from '@/utils/classNames';
 
@@ -28,6 +29,8 @@ export const FavouriteList: FC<FavouriteListProps> = ({isHidden, onPress, childr
   const {favourites, error, retry} = useFavourites();
   const {home} = useAccount();
   const origin = useOwnPosition() ?? home;
+  const access = useLocationAccess();
+  const lacksDistances = !origin && (access === 'denied' || access === 'off');
   const insets = useSafeAreaInsets();
   const rows = isHidden ? [] : withDistance(favourites ?? [], origin);
 
@@ -44,6 +47,7 @@ export const FavouriteList: FC<FavouriteListProps> = ({isHidden, onPress, childr
       contentContainerClassName={classNames(COLUMN, 'gap-0')}
       ListHeaderComponent={(
         <View className="gap-m pb-m">
+          {lacksDistances && <Typography variant="caption">Allow location, or set your home in Settings, to see distances.</Typography>}
           {children}
           {!isHidden && error && <RetryNotice title={`Couldn't ${favourites ? 'refresh' : 'load'} your favourites`} error={error} onRetry={retry} />}
           {rows.length > MOST_PLACE_PINS && <Typography variant="caption">{CROWDED}</Typography>}
