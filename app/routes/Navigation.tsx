@@ -1,4 +1,4 @@
-import {DarkTheme, DefaultTheme, type DocumentTitleOptions, getPathFromState, NavigationContainer, type Theme} from '@react-navigation/native';
+import {type DocumentTitleOptions, getPathFromState, NavigationContainer, type Theme} from '@react-navigation/native';
 import {StatusBar} from 'expo-status-bar';
 import {useAtomValue} from 'jotai';
 import {type FC, useMemo} from 'react';
@@ -17,10 +17,19 @@ import {OnboardingStack} from './OnboardingStack';
 import {ScreenStack} from './ScreenStack';
 import {useOpeningState} from './useOpeningState';
 
+/** The face of all other text. In a browser the navigator's own list of fonts can lead to another. */
+const FONTS: Theme['fonts'] = {
+  regular: {fontFamily: 'System', fontWeight: '400'},
+  medium: {fontFamily: 'System', fontWeight: '500'},
+  bold: {fontFamily: 'System', fontWeight: '600'},
+  heavy: {fontFamily: 'System', fontWeight: '700'},
+};
+
 function themeOf(palette: Palette): Theme {
   const {link, page, card, ink, line, accent} = palette;
   return {
-    ...palette === PALETTES.dark ? DarkTheme : DefaultTheme,
+    dark: palette === PALETTES.dark,
+    fonts: FONTS,
     colors: {primary: link, background: page, card, text: ink, border: line, notification: accent},
   };
 }

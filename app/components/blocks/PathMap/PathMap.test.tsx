@@ -13,10 +13,10 @@ const PATH = [[north(0), north(5)], [north(8), north(20)]];
 
 const isInView = (position) => {
   const {x, y} = toScreen(position, mapView());
-  return x > 20 && x < mapView().width - 20 && y > 20 && y < mapView().height - 20;
+  return x > 20 && x < mapView().width - 20 && y > 20 && y < mapView().height - 45;
 };
 
-test('shows the whole path and its tags, with no line across a pause', async () => {
+test('shows the whole path and its tags above the credits, with no line across a pause', async () => {
   const tag = {id: 't', label: 'Black swans', ...north(24)};
   const onTagPress = jest.fn();
   render(<PathMap isStill kind="walk" segments={PATH} tags={[tag]} onTagPress={onTagPress} />);

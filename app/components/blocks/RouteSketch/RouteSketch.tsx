@@ -15,6 +15,8 @@ type Props = {type: GpsType | 'saved'} & (
 
 /** Drawn at this size, scaled to fit, until the real one is known, so that a card never shows empty. */
 const USUAL_SIZE = {width: 330, height: 180};
+/** A smaller box shows the drawing shrunk, as the padding and the end marks would leave no room for the path. */
+const LEAST_SIDE = 160;
 
 /** A path with no map under it. It fills its parent. The start is a ring and the end a dot. */
 export const RouteSketch: FC<Props> = ({type, segments, line}) => {
@@ -24,7 +26,8 @@ export const RouteSketch: FC<Props> = ({type, segments, line}) => {
   const sketch = useMemo(() => sketchPath(segments ?? decodeLine(line), size), [segments, line, size]);
   const color = type === 'saved' ? palette.muted : ENTRY_KINDS[type][isDark ? 'glow' : 'color'];
   const measure = ({nativeEvent: {layout: {width, height}}}: LayoutChangeEvent): void => {
-    if (width > 0 && height > 0) setSize({width, height});
+    const shrinking = Math.max(1, LEAST_SIDE / Math.min(width, height));
+    if (width > 0 && height > 0) setSize({width: width * shrinking, height: height * shrinking});
   };
 
   return (
