@@ -1,9 +1,9 @@
 import {toScreen} from '@journal/core/geo/mercator';
 import {DOOR, FIVE_STARTS, offsetBy, pileOf} from '@journal/core/mapView/testing/outingsAt';
 import {expect, test} from './support/fixtures';
-import {closestPx, drawnPins, openMap, scrollToRow} from './support/mapSteps';
+import {closestPx, openMap, scrollToRow} from './support/mapSteps';
 import {openTab, tap} from './support/steps';
-import {colorAt, mapCanvas, mapPins, restingView, steerMap} from './support/webMap';
+import {colorAt, drawnPins, mapCanvas, mapPins, restingView, steerMap} from './support/webMap';
 
 test.use({timezoneId: 'UTC'});
 

@@ -5,9 +5,9 @@ import {toScreen} from '@journal/core/geo/mercator';
 import {metresBetween} from '@journal/core/geo/metresBetween';
 import {format} from 'date-fns';
 import {expect, test} from '../support/fixtures';
-import {closestPx, drawnPins, openMap, scrollToRow} from '../support/mapSteps';
+import {closestPx, openMap, scrollToRow} from '../support/mapSteps';
 import {tap} from '../support/steps';
-import {restingView, steerMap} from '../support/webMap';
+import {drawnPins, restingView, steerMap} from '../support/webMap';
 
 const STARTS = JSON.parse(readFileSync('../shared/data/starts/runner-a.json', 'utf8')).starts.map(([lat, lng, type]) => ({lat, lng, type}));
 const pileAround = (start) => STARTS.filter((other) => metresBetween(start, other) <= 20);

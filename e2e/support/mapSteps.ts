@@ -2,7 +2,7 @@ import {outingsAt} from '@journal/core/mapView/testing/outingsAt';
 import {seedEntries} from '@journal/server/testing/testApi';
 import type {Page} from '@playwright/test';
 import {signIn} from './steps';
-import {mapPins, restingView} from './webMap';
+import {restingView} from './webMap';
 
 /** Signs in to the Map tab, with an outing from each start. */
 export async function openMap({page, serverUrl, member}, starts) {
@@ -12,13 +12,6 @@ export async function openMap({page, serverUrl, member}, starts) {
   await restingView(page);
   return outings;
 }
-
-/** The pins as drawn: their labels, counts, and centres in the window. Pins that are gliding away are left out. */
-export const drawnPins = (page: Page) => mapPins(page).evaluateAll((pins) => pins.map((pin) => {
-  const {x, y, width, height} = pin.getBoundingClientRect();
-  const label = pin.getAttribute('aria-label')!;
-  return {label, count: parseInt(label.replace(',', '')) || 1, x: x + width / 2, y: y + height / 2};
-}));
 
 export const closestPx = (pins: {x: number; y: number}[]) =>
   Math.min(...pins.flatMap((a, i) => pins.slice(i + 1).map((b) => Math.hypot(a.x - b.x, a.y - b.y))));

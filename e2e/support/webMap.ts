@@ -40,3 +40,10 @@ export async function colorAt(page: Page, {x, y}: {x: number; y: number}) {
   const shot = await page.screenshot({clip: {x: box.x + Math.floor(x), y: box.y + Math.floor(y), width: 1, height: 1}});
   return `#${(await sharp(shot).removeAlpha().raw().toBuffer()).toString('hex')}`;
 }
+
+/** The pins as drawn: their labels, counts, and centres in the window. Pins that are gliding away are left out. */
+export const drawnPins = (page: Page) => mapPins(page).evaluateAll((pins) => pins.map((pin) => {
+  const {x, y, width, height} = pin.getBoundingClientRect();
+  const label = pin.getAttribute('aria-label')!;
+  return {label, count: parseInt(label.replace(',', '')) || 1, x: x + width / 2, y: y + height / 2};
+}));

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
 import sharp from 'sharp';
-import {signUp} from './testApi';
+import {signUp, type TestMember} from './testApi';
 
 /** Calls the API as whoever holds the token, and parses a JSON reply. */
 export const callerAt = (serverUrl: string, token?: string) => async (method: string, path: string, body?: unknown) => {
@@ -18,16 +18,19 @@ export const callerAt = (serverUrl: string, token?: string) => async (method: st
 
 export const blankImage = (width = 40, height = 30) => sharp({create: {width, height, channels: 3, background: 'teal'}});
 
-export async function joinAt(serverUrl: string) {
-  const member = await signUp(serverUrl);
+export function formOf(image: Buffer) {
+  const form = new FormData();
+  form.set('file', new Blob([new Uint8Array(image)]), 'photo.jpg');
+  return form;
+}
+
+export function withCalls(serverUrl: string, member: TestMember) {
   const call = callerAt(serverUrl, member.token);
-  async function upload(image?: Buffer, id = randomUUID()) {
-    const form = new FormData();
-    form.set('file', new Blob([new Uint8Array(image ?? await blankImage().jpeg().toBuffer())]), 'photo.jpg');
-    return call('POST', `/media?id=${id}`, form);
-  }
+  const upload = async (image?: Buffer, id = randomUUID()) => call('POST', `/media?id=${id}`, formOf(image ?? await blankImage().jpeg().toBuffer()));
   return {...member, call, upload};
 }
+
+export const joinAt = async (serverUrl: string) => withCalls(serverUrl, await signUp(serverUrl));
 
 export const picturesIn = async (folder: string) => (await readdir(folder, {recursive: true})).filter((name) => name.endsWith('.jpg'));
 
