@@ -3,14 +3,13 @@ import {byName, lastUsedFirst, newestFirst} from './historyOrder';
 import type {HistoryChanges, HistoryPage} from './historySchemas';
 import type {HistorySnapshot} from './historyView';
 import {keepRecords, keepValue} from './keepIdentity';
-
-type Order<Item> = (items: Item[]) => Item[];
+import {type Order, withChanges} from './withChanges';
 
 function merge<Item extends {id: string}>(known: Item[], changed: Item[], deletedIds: string[], order: Order<Item>): Item[] {
   if (changed.length + deletedIds.length === 0) return known;
-  const byId = new Map([...known, ...changed].map((item) => [item.id, item]));
-  for (const id of deletedIds) byId.delete(id);
-  return keepRecords(known, order([...byId.values()]));
+  const changes = new Map<string, Item | undefined>(changed.map((item) => [item.id, item]));
+  for (const id of deletedIds) changes.set(id, undefined);
+  return keepRecords(known, withChanges(known, changes, order));
 }
 
 /** The first page was read first, so every change that the pages may have missed comes after its version. */

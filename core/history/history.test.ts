@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {advanceSnapshot} from './advanceSnapshot';
+import {newestFirst} from './historyOrder';
 import {NO_RECORDS} from './historyView';
 import {layOverPending} from './layOverPending';
 import {deletionInPlaceOf, nextToSend, remainderOf} from './queueRules';
@@ -26,6 +28,20 @@ test('changes that say nothing new keep the same lists', () => {
   const snapshot = {...NO_RECORDS, entries: [entry('a')], version: '1'};
   const advanced = advanceSnapshot(snapshot, {...NO_CHANGES, items: [entry('a')], deletedIds: ['unknown']});
   for (const list of Object.keys(NO_RECORDS)) expect(advanced[list]).toBe(snapshot[list]);
+});
+
+test('any changes give the list that sorting afresh would, made of the old objects wherever they say the same', () => {
+  const id = fc.constantFrom(...'abcdefghijkl');
+  const anyEntry = fc.tuple(id, fc.constantFrom('09:00:00Z', '11:00:00+02:00', '10:00:00Z', '01:00:00-05:00'), fc.constantFrom('', 'x'))
+    .map(([entryId, time, note]) => entry(entryId, `2026-01-01T${time}`, note));
+  const someEntries = fc.uniqueArray(anyEntry, {selector: (item) => item.id});
+  fc.assert(fc.property(someEntries, someEntries, fc.array(id, {maxLength: 3}), (known, items, deletedIds) => {
+    const {entries} = advanceSnapshot({...NO_RECORDS, entries: newestFirst(known), version: '1'}, {...NO_CHANGES, items, deletedIds});
+    const latest = new Map([...known, ...items].map((item) => [item.id, item]));
+    expect(entries).toEqual(newestFirst([...latest.values()].filter((item) => !deletedIds.includes(item.id))));
+    const unchanged = known.filter((old) => entries.some((item) => JSON.stringify(item) === JSON.stringify(old)));
+    expect(unchanged.filter((old) => !entries.includes(old))).toEqual([]);
+  }), {seed: 1, numRuns: 500});
 });
 
 test('a change waits only for the save of its own target', () => {

@@ -14,10 +14,25 @@ export function isSameValue(a: unknown, b: unknown): boolean {
 
 export const keepValue = <Value>(before: Value | undefined, after: Value): Value => isSameValue(before, after) ? before as Value : after;
 
+type Difference<Item> = {at: number; removed: Item[]; added: Item[]};
+
+/** The one splice that makes `after` of `before`: all that lies between their shared start and their shared end. */
+export function differenceOf<Item>(before: readonly Item[], after: readonly Item[], isSame: (a: Item, b: Item) => boolean): Difference<Item> {
+  const most = Math.min(before.length, after.length);
+  let [at, tail] = [0, 0];
+  while (at < most && isSame(before[at]!, after[at]!)) at++;
+  while (at + tail < most && isSame(before[before.length - 1 - tail]!, after[after.length - 1 - tail]!)) tail++;
+  return {at, removed: before.slice(at, before.length - tail), added: after.slice(at, after.length - tail)};
+}
+
+export const spliced = <Item>(items: readonly Item[], at: number, removedCount: number, added: Item[]): Item[] =>
+  items.slice(0, at).concat(added, items.slice(at + removedCount));
+
 /** `after`, made of the objects of `before` wherever they say the same. */
 export function keepRecords<Item extends {id: string}>(before: Item[], after: Item[]): Item[] {
-  if (before.length === 0 && after.length > 0) return after;
-  if (isSameList(before, after)) return before;
-  const earlier = new Map(before.map((item) => [item.id, item]));
-  return keepList(before, after.map((item) => keepValue(earlier.get(item.id), item)));
+  if (before === after || (before.length === 0 && after.length > 0)) return after;
+  const {at, removed, added} = differenceOf(before, after, (a, b) => a === b);
+  const earlier = new Map(removed.map((item) => [item.id, item]));
+  const kept = added.map((item) => keepValue(earlier.get(item.id), item));
+  return isSameList(removed, kept) ? before : spliced(before, at, removed.length, kept);
 }

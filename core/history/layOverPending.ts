@@ -4,6 +4,7 @@ import type {HistoryEntry, HistoryRecords, HistoryRoute, SyncState} from './hist
 import {keepRecords, keepValue} from './keepIdentity';
 import type {Change, PendingChange} from './pendingChange';
 import {rememberExercises} from './rememberExercises';
+import {type Order, withChanges} from './withChanges';
 
 type Step<Item> = (item: Item | undefined, change: Change) => Item | undefined;
 
@@ -23,21 +24,16 @@ const stepRoute: Step<HistoryRoute> = (route, change) => {
 export const syncStateAfter = (state: SyncState | undefined, {isDelivered, refusal}: PendingChange): SyncState | undefined =>
   isDelivered ? state : {refusal: state?.refusal ?? refusal};
 
-function layOver<Item extends {id: string; sync?: SyncState}>(
-  items: Item[],
-  queue: PendingChange[],
-  step: Step<Item>,
-  order: (items: Item[]) => Item[],
-): Item[] {
+function layOver<Item extends {id: string; sync?: SyncState}>(items: Item[], queue: PendingChange[], step: Step<Item>, order: Order<Item>): Item[] {
   if (queue.length === 0) return items;
-  const byId = new Map(items.map((item) => [item.id, item]));
+  const targets = new Map<string, Item | undefined>(queue.map(({targetId}) => [targetId, undefined]));
+  for (const item of items.filter(({id}) => targets.has(id))) targets.set(item.id, item);
   for (const pending of queue) {
-    const item = step(byId.get(pending.targetId), pending.change);
+    const item = step(targets.get(pending.targetId), pending.change);
     const sync = syncStateAfter(item?.sync, pending);
-    if (item) byId.set(item.id, sync ? {...item, sync} : item);
-    else byId.delete(pending.targetId);
+    targets.set(pending.targetId, item && sync ? {...item, sync} : item);
   }
-  return order([...byId.values()]);
+  return withChanges(items, targets, order);
 }
 
 /** What the member sees: the server's records with the queue applied. What is the same as in `shown` keeps its identity. */

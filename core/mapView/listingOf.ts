@@ -1,9 +1,9 @@
-import type {GpsSummary} from '../entries/entrySchemas';
 import {formatCount} from '../format/formatCount';
 import type {SavedRoute} from '../savedRoutes/savedRouteSchemas';
 import type {MapContent} from './mapContent';
+import type {MapOuting} from './mapOutings';
 
-export type Listing = {title: string; outings: GpsSummary[]; savedRoutes: SavedRoute[]};
+export type Listing = {title: string; outings: MapOuting[]; savedRoutes: SavedRoute[]};
 
 /** Those of `ids` that are still on the map, in the history's order. */
 export function listingOf(ids: ReadonlySet<string>, content: Pick<MapContent, 'outings' | 'savedRoutes'>): Listing {

@@ -1,13 +1,13 @@
 import {buildPinIndex} from '../clustering/buildPinIndex';
 import type {PinIndex, Start} from '../clustering/pinTypes';
 import {type EntryType, isGpsType} from '../entries/entryKinds';
-import type {EntrySummary, GpsSummary} from '../entries/entrySchemas';
 import type {Route, RouteChoice} from '../lines/route';
 import type {SavedRoute} from '../savedRoutes/savedRouteSchemas';
+import type {MapOuting} from './mapOutings';
 
 /** What is on the map. `outings` and `starts` are by id, in the history's order. */
 export type MapContent = {
-  outings: ReadonlyMap<string, GpsSummary>;
+  outings: ReadonlyMap<string, MapOuting>;
   starts: ReadonlyMap<string, Start>;
   savedRoutes: readonly SavedRoute[];
   pinIndex: PinIndex;
@@ -15,11 +15,11 @@ export type MapContent = {
 };
 
 /** Without `kinds`, everything is shown. A saved route has no kind, so any filter hides it. */
-export function mapContentOf(entries: readonly EntrySummary[], savedRoutes: readonly SavedRoute[], kinds?: ReadonlySet<EntryType>): MapContent {
-  const outings = new Map<string, GpsSummary>();
+export function mapContentOf(entries: readonly MapOuting[], savedRoutes: readonly SavedRoute[], kinds?: ReadonlySet<EntryType>): MapContent {
+  const outings = new Map<string, MapOuting>();
   const starts = new Map<string, Start>();
   for (const entry of entries) {
-    if (!('start' in entry) || !entry.start || kinds?.has(entry.type) === false) continue;
+    if (!entry.start || kinds?.has(entry.type) === false) continue;
     outings.set(entry.id, entry);
     starts.set(entry.id, {id: entry.id, type: entry.type, lat: entry.start.lat, lng: entry.start.lng});
   }
@@ -32,7 +32,7 @@ export function mapContentOf(entries: readonly EntrySummary[], savedRoutes: read
   };
 }
 
-export const routesOf = (entries: readonly EntrySummary[], savedRoutes: readonly SavedRoute[]): Route[] => [
-  ...entries.filter((entry) => 'line' in entry),
+export const routesOf = (outings: readonly MapOuting[], savedRoutes: readonly SavedRoute[]): Route[] => [
+  ...outings,
   ...savedRoutes.map(({id, line}) => ({id, line, type: 'saved' as const})),
 ];

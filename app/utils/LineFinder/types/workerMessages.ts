@@ -1,8 +1,11 @@
 import type {Viewport} from '@journal/core/geo/mercator';
 import type {Route, RouteChoice, RouteLine} from '@journal/core/lines/route';
 
+/** A splice of the routes that the worker has. */
+export type RouteChange = {at: number; removedCount: number; added: Route[]};
+
 /** Routes and the choice are slow to copy, so each is sent only when it changes. */
-export type WorkerOrder = {serial: number; view?: Viewport; routes?: Route[]; choice?: RouteChoice};
+export type WorkerOrder = {serial: number; view?: Viewport; routes?: RouteChange; choice?: RouteChoice};
 
 /** Latitude and longitude by turns. */
 export type PackedLine = Omit<RouteLine, 'points'> & {degrees: Float64Array};

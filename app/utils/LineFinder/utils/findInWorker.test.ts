@@ -42,7 +42,7 @@ test('finds what the index finds, through changes of filter, choice and routes',
 test('a pan sends only the view, and keeps the lines that stay', () => {
   const {find, deliver, sent} = start();
   find({view: undefined});
-  expect(Object.keys(sent[0].routes[0])).toEqual(['id', 'type', 'line']);
+  expect(Object.keys(sent[0].routes.added[0])).toEqual(['id', 'type', 'line']);
   expect(deliver()).toBeUndefined();
   find({});
   const {all: [first]} = deliver();
@@ -51,6 +51,17 @@ test('a pan sends only the view, and keeps the lines that stay', () => {
   find({view: panned});
   expect(sent).toEqual([{serial: 3, view: panned}]);
   expect(deliver().all[0]).toBe(first);
+});
+
+test('a save sends only the new route, and a deletion none', () => {
+  const {find, deliver, sent} = start();
+  const [walk, run] = index.routes;
+  const bike = routeAt(10.001, 'bike');
+  for (const [routes, sentIds] of [[[walk, run], ['walk', 'run']], [[walk, bike, run], ['bike']], [[bike, run], []], [[bike], []], [[], []]]) {
+    find({index: new RouteIndex(routes)});
+    expect(sent[0].routes.added.map(({id}) => id)).toEqual(sentIds);
+    expect(shapesOf(deliver().all)).toEqual(shapesOf(new RouteIndex(routes).linesIn(view)));
+  }
 });
 
 test('an answer to an earlier order is never shown', () => {

@@ -1,7 +1,14 @@
+import {differenceOf} from '@journal/core/history/keepIdentity';
+import type {Route} from '@journal/core/lines/route';
 import type {FoundLines, LineFinder, LineOrder} from '../types/LineFinder';
-import type {WorkerAnswer, WorkerOrder} from '../types/workerMessages';
+import type {RouteChange, WorkerAnswer, WorkerOrder} from '../types/workerMessages';
 import {findInSlices} from './findInSlices';
 import {unpackLines} from './packedLines';
+
+function changeBetween(before: readonly Route[], after: readonly Route[]): RouteChange {
+  const {at, removed, added} = differenceOf(before, after, (a, b) => a.id === b.id && a.line === b.line);
+  return {at, removedCount: removed.length, added: added.map(({id, type, line}) => ({id, type, line}))};
+}
 
 /** Works on a thread of its own, which has its own copy of the routes. */
 export function findInWorker(worker: Worker): LineFinder {
@@ -26,7 +33,7 @@ export function findInWorker(worker: Worker): LineFinder {
       worker.postMessage({
         serial: ++serial,
         view,
-        routes: index === last?.index ? undefined : index.routes.map(({id, type, line}) => ({id, type, line})),
+        routes: index === last?.index ? undefined : changeBetween(last?.index.routes ?? [], index.routes),
         choice: types === last?.types && ids === last?.ids ? undefined : {types, ids},
       } satisfies WorkerOrder);
       last = order;

@@ -1,13 +1,17 @@
+import {spliced} from '@journal/core/history/keepIdentity';
 import {RouteIndex} from '@journal/core/lines/RouteIndex';
 import type {LineQuery} from '../types/LineFinder';
-import type {WorkerAnswer, WorkerOrder} from '../types/workerMessages';
+import type {RouteChange, WorkerAnswer, WorkerOrder} from '../types/workerMessages';
 import {linesFor} from './linesFor';
 import {packLine} from './packedLines';
 
 let query: LineQuery = {index: new RouteIndex([])};
 
+const changed = (index: RouteIndex, {at, removedCount, added}: RouteChange): RouteIndex =>
+  new RouteIndex(spliced(index.routes, at, removedCount, added), index);
+
 globalThis.onmessage = ({data: {serial, view, routes, choice}}: MessageEvent<WorkerOrder>): void => {
-  query = {...query, ...choice, view, index: routes ? new RouteIndex(routes, query.index) : query.index};
+  query = {...query, ...choice, view, index: routes ? changed(query.index, routes) : query.index};
   const found = linesFor(query, () => false);
   // Until the map has a size, there is this much to get on with.
   if (!found) return query.index.decode();

@@ -1,4 +1,5 @@
 import type {HistoryEntry} from '@journal/core/history/historyView';
+import {differenceOf} from '@journal/core/history/keepIdentity';
 import {photoUrlsOf} from '@journal/core/media/photoUrlsOf';
 import {atom} from 'jotai/vanilla';
 import type {AtomStore} from '@/types/Device';
@@ -11,8 +12,9 @@ type Dependencies = {store: AtomStore; history: History; membership: Membership;
 
 function goneFrom(before: HistoryEntry[], now: HistoryEntry[]): HistoryEntry[] {
   if (before === now || before.length === 0) return [];
-  const left = new Set(now.map(({id}) => id));
-  return before.filter(({id}) => !left.has(id));
+  const {removed, added} = differenceOf(before, now, (a, b) => a.id === b.id);
+  const left = new Set(added.map(({id}) => id));
+  return removed.filter(({id}) => !left.has(id));
 }
 
 /** Removes the copies of a deleted entry's photos and of a replaced profile photo, on whichever device that was done. */

@@ -1,11 +1,11 @@
-import type {GpsSummary} from '@journal/core/entries/entrySchemas';
 import {groupByMonth} from '@journal/core/mapView/groupByMonth';
 import type {Listing} from '@journal/core/mapView/listingOf';
+import type {MapOuting} from '@journal/core/mapView/mapOutings';
 import type {SavedRoute} from '@journal/core/savedRoutes/savedRouteSchemas';
 
 type Heading = {id: string; count: number};
 
-export type ListRow = {content: Heading | GpsSummary | SavedRoute; index: number; offset: number; length: number};
+export type ListRow = {content: Heading | MapOuting | SavedRoute; index: number; offset: number; length: number};
 
 const HEADING_PX = 32;
 const ROW_PX = 56;
