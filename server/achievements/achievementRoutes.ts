@@ -1,8 +1,7 @@
 import {type Achievement, achievementsOf, MILESTONES} from '@journal/core/achievements/achievementsOf';
 import {ENTRY_TYPES} from '@journal/core/entries/entryKinds';
-import {newestFirst} from '@journal/core/history/historyOrder';
 import {instantSchema} from '@journal/core/input/fieldSchemas';
-import {desc, eq, sql} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Routes} from '../context';
 import {entries} from '../db/schema/entries';
@@ -18,7 +17,7 @@ export const achievementRoutes: Routes = async (app, {db}) => {
     const {id, type, startedAt, distanceM, ownerId} = entries;
     // Of the entries of one kind that reach the same milestones, only the earliest can be a first.
     const candidates = await db.selectDistinctOn([type, milestonesReached], {id, type, startedAt, distanceM}).from(entries)
-      .where(eq(ownerId, request.memberId)).orderBy(type, milestonesReached, startedAt, desc(id));
-    return {items: achievementsOf(newestFirst(candidates))};
+      .where(eq(ownerId, request.memberId)).orderBy(type, milestonesReached, startedAt, id);
+    return {items: achievementsOf(candidates)};
   });
 };

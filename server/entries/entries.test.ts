@@ -106,6 +106,13 @@ describe('deleting', () => {
   });
 });
 
+test('of two entries from one moment, the lower id holds the achievement, as it does on the device', async () => {
+  const {call} = await join();
+  const walks = [walkOf(), walkOf()];
+  for (const walk of walks) await call('POST', '/entries', walk);
+  expect((await call('GET', '/achievements')).body.items).toMatchObject([{entryId: walks.map(({id}) => id).sort()[0]}]);
+});
+
 test.each([false, true])('another member cannot change, replace or delete an entry, and reads it only if public (public: %s)', async (isPublic) => {
   const [owner, stranger] = [await join(), await join()];
   const walk = walkOf({isPublic});

@@ -34,6 +34,8 @@ export async function storeReleasedPhotos(files) {
 /** The member is still signed in, and gets every reply and photo that they got. */
 export async function expectReleasedData(serverUrl: string) {
   const call = callerAt(serverUrl, member.token);
-  for (const [path, {version, ...reply}] of Object.entries(replies)) expect((await call('GET', path)).body, path).toMatchObject(reply);
+  const {'/achievements': achievements, ...ordered} = replies;
+  for (const [path, {version, ...reply}] of Object.entries(ordered)) expect((await call('GET', path)).body, path).toMatchObject(reply);
+  expect(new Set((await call('GET', '/achievements')).body.items)).toEqual(new Set(achievements.items));
   for (const {id} of tables.media) expect((await call('GET', `/media/${id}`)).status).toBe(200);
 }
