@@ -1,15 +1,15 @@
 import {outlineTrack} from '@journal/core/lines/outlineTrack';
 import {RouteIndex} from '@journal/core/lines/RouteIndex';
 import {findInWorker} from './findInWorker';
-import './lineWorker';
 
 const view = {lat: 10, lng: 10, zoom: 14, width: 390, height: 844};
 const routeAt = (lat, type) => ({id: type, type, note: 'not for the worker', line: outlineTrack([[{lat, lng: 9.995}, {lat, lng: 10.005}]])});
 const index = new RouteIndex([routeAt(10, 'walk'), routeAt(10.002, 'run')]);
 const shapesOf = (lines) => lines.map(({kind, points}) => ({kind, points}));
 
-/** The worker's own script, run in this thread when `deliver` is called. */
+/** A fresh copy of the worker's own script, run in this thread when `deliver` is called. */
 function start() {
+  jest.isolateModules(() => jest.requireActual('./lineWorker'));
   const sent = [];
   const worker = {postMessage: (data) => sent.push(data), terminate: jest.fn()};
   globalThis.postMessage = (data) => worker.onmessage({data});
