@@ -32,25 +32,25 @@ function layersFor(kind: Route['type'], shapes: Shape[], before: Layer[], store:
 /** Works out which lines draw a history's routes in a view. It does no work until asked, and keeps what it has done. */
 export class RouteIndex {
   private readonly store: PieceStore;
-  private readonly shapes = new Map<string, Shape>();
-  private readonly layers: Layer[];
+  // Until `catchUp`, these three are those of an earlier index.
+  private shapes: ReadonlyMap<string, Shape>;
+  private layers: Layer[];
   private chosen?: {ids: ReadonlySet<string>; layers: Layer[]};
+  private isCaughtUp = false;
 
   /** Work on the routes that `previous` also has is carried over, and their lines keep their identity. */
   constructor(readonly routes: readonly Route[], previous?: RouteIndex) {
     this.store = previous?.store ?? new PieceStore();
-    for (const route of routes) {
-      const known = previous?.shapes.get(route.id);
-      this.shapes.set(route.id, known?.isShapeOf(route) ? known : new Shape(route, this.store));
-    }
-    this.layers = this.arrange(undefined, previous?.layers);
-    if (previous?.chosen) this.chosen = {ids: previous.chosen.ids, layers: this.arrange(previous.chosen.ids, previous.chosen.layers)};
+    this.shapes = previous?.shapes ?? new Map();
+    this.layers = previous?.layers ?? [];
+    this.chosen = previous?.chosen;
   }
 
   /** The lines to mount. With `isTimeUp`, nothing if it stopped the work: call again to carry on. */
   linesIn(view: Viewport, choice?: RouteChoice): RouteLine[];
   linesIn(view: Viewport, choice: RouteChoice, isTimeUp: IsTimeUp): RouteLine[] | undefined;
   linesIn(view: Viewport, {types, ids}: RouteChoice = {}, isTimeUp: IsTimeUp = () => false): RouteLine[] | undefined {
+    this.catchUp();
     if (ids && this.chosen?.ids !== ids) this.chosen = {ids, layers: this.arrange(ids, this.chosen?.layers)};
     const scale = worldWidthPx(view.zoom);
     // The first step is free, so even a caller that is always out of time gets there.
@@ -67,11 +67,13 @@ export class RouteIndex {
 
   /** Decodes every route now, and not when it is first needed. */
   decode(): void {
+    this.catchUp();
     this.shapes.forEach((shape) => shape.decode());
   }
 
   /** Every route under a press, mounted or not, in the order they were given. */
   routesAt(press: Position, zoom: number, types?: RouteChoice['types']): Route[] {
+    this.catchUp();
     const scale = worldWidthPx(zoom);
     const boxes = boxesAround(lngToX(press.lng), latToY(press.lat), NEAR_MISS_PX / scale, NEAR_MISS_PX / scale);
     const near: {route: Route; px: number}[] = [];
@@ -86,7 +88,21 @@ export class RouteIndex {
 
   /** Positions whose bounds are those of the chosen routes, for fitting the camera. */
   cornersOf({types, ids}: RouteChoice = {}): Position[] {
+    this.catchUp();
     return this.shapesOf(ids).filter(({route}) => !types || types.has(route.type)).flatMap((shape) => shape.corners());
+  }
+
+  private catchUp(): void {
+    if (this.isCaughtUp) return;
+    this.isCaughtUp = true;
+    const shapes = new Map<string, Shape>();
+    for (const route of this.routes) {
+      const known = this.shapes.get(route.id);
+      shapes.set(route.id, known?.isShapeOf(route) ? known : new Shape(route, this.store));
+    }
+    this.shapes = shapes;
+    this.layers = this.arrange(undefined, this.layers);
+    this.chosen &&= {ids: this.chosen.ids, layers: this.arrange(this.chosen.ids, this.chosen.layers)};
   }
 
   private shapesOf(ids: RouteChoice['ids']): Shape[] {

@@ -4,8 +4,8 @@ import type {PieceStore, Quarters, StoredRoute} from './PieceStore';
 import type {IsTimeUp} from './route';
 import {Sieve} from './Sieve';
 
-/** At this depth a cell is a few metres, about the error of GPS, so repeats of a street fall into the same few cells. */
-const STREET_DEPTH = 14;
+/** A tile of this depth is a town's quarter. Sieving deeper first would save later zooms less than it costs the map's opening. */
+const TOWN_DEPTH = 12;
 /** So few pieces are sieved quicker than they are shared out. */
 const FEW_PIECES = 1024;
 const USUAL_PIECES_PER_ROUTE = 4;
@@ -64,11 +64,11 @@ export class Tile {
 
   /**
    * The edges that add ink to this tile, or nothing if time ran out.
-   * Years of repeats are sieved once, at street depth; the wider tiles above sieve only what their quarters kept.
+   * Years of repeats are sieved once, at town depth; the wider tiles above sieve only what their quarters kept.
    */
   visibleEdges(isTimeUp: IsTimeUp): number[] | undefined {
     if (this.edges) return this.edges;
-    const isDone = this.depth >= STREET_DEPTH || this.size <= FEW_PIECES ? this.sievePieces(isTimeUp) : this.sieveQuarters(isTimeUp);
+    const isDone = this.depth >= TOWN_DEPTH || this.size <= FEW_PIECES ? this.sievePieces(isTimeUp) : this.sieveQuarters(isTimeUp);
     if (!isDone) return undefined;
     this.edges = this.sieve?.kept ?? [];
     this.sieve = this.unsieved = undefined;

@@ -4,6 +4,7 @@ import {xToLng, yToLat} from '../geo/mercator';
 import {boxAround, spanOf} from './box';
 import {joinEdges, type Knot} from './joinEdges';
 import type {Route, RouteLine} from './route';
+import {straightenKnots} from './straightenKnots';
 import {GRID, TILE_PX} from './tileGrid';
 import {tourKnots} from './tourKnots';
 
@@ -26,7 +27,9 @@ export function drawTile(edges: readonly number[], tile: Area, kind: Route['type
     const points = knots.map((knot) => knot.position ??= {lat: yToLat(tile.top + knot.y * cell), lng: xToLng(tile.left + knot.x * cell)});
     placed.push({box, line: {id: `${tileId}/${placed.length}`, kind, points}});
   };
-  for (const tour of edges.length ? tourKnots(joinEdges(edges), kind === 'saved') : []) {
+  const graph = edges.length ? joinEdges(edges) : [];
+  straightenKnots(graph);
+  for (const tour of tourKnots(graph, kind === 'saved')) {
     for (let from = 0; from + 1 < tour.length; from += MOST_POINTS - 1) place(tour.slice(from, from + MOST_POINTS));
   }
   return placed;

@@ -4,8 +4,11 @@ import * as tileGrid from './tileGrid';
 // Read once: Metro makes each use of an import a call.
 const {EDGE_FIELDS, GRID, isCrowded, stepsAlong} = tileGrid;
 
-/** Where edges end or meet, in cells. `links` are the knots one edge away; `reach` is that of the largest route that ends an edge here. */
-export type Knot = {x: number; y: number; reach: number; visits: number; links: Knot[]; leader?: Knot; position?: Position};
+/**
+ * Where edges end or meet, in cells. `links` are the knots one edge away; `reach` is that of the largest route that ends an edge here;
+ * `drift` is how far straightening has moved its edges, at most.
+ */
+export type Knot = {x: number; y: number; reach: number; drift: number; visits: number; links: Knot[]; leader?: Knot; position?: Position};
 
 /** Union-find: knots with the same leader are already joined. */
 function leaderOf(knot: Knot): Knot {
@@ -31,7 +34,7 @@ export function joinEdges(edges: readonly number[]): Knot[] {
   const knotAt = (x: number, y: number, reach: number): Knot => {
     const cell = (y | 0) * GRID + (x | 0);
     let knot = knots.get(cell);
-    if (!knot) knots.set(cell, knot = {x, y, reach, visits: 0, links: [], leader: undefined, position: undefined});
+    if (!knot) knots.set(cell, knot = {x, y, reach, drift: 0, visits: 0, links: [], leader: undefined, position: undefined});
     if (reach > knot.reach) knot.reach = reach;
     knot.visits++;
     return knot;

@@ -6,6 +6,7 @@ import type {LocalDatabase} from '@/db/createLocalDatabase';
 import {historyChunks} from '@/db/schema/history';
 
 const ENTRY_CHUNKS = 32;
+const PARTS = ['entries', 'savedRoutes', 'exercises', 'version'] as const;
 
 type Chunks = Map<string, unknown[]>;
 
@@ -20,6 +21,7 @@ function chunksOf({entries, savedRoutes, exercises, version}: HistorySnapshot): 
 /** One member's last complete history in SQLite. An entry stays in one chunk, and only changed chunks are written. */
 export class HistoryCache {
   private stored: Chunks = new Map();
+  private snapshot?: HistorySnapshot;
 
   constructor(private readonly db: LocalDatabase, readonly memberId: string) {}
 
@@ -30,10 +32,11 @@ export class HistoryCache {
     const [version] = chunk<string>('version');
     if (version === undefined) return null;
     const entries = rows.flatMap(({name}) => name.startsWith('entries/') ? chunk<HistoryEntry>(name) : []);
-    return {entries: newestFirst(entries), savedRoutes: chunk('savedRoutes'), exercises: chunk('exercises'), version};
+    return this.snapshot = {entries: newestFirst(entries), savedRoutes: chunk('savedRoutes'), exercises: chunk('exercises'), version};
   }
 
   async write(snapshot: HistorySnapshot): Promise<void> {
+    if (PARTS.every((part) => snapshot[part] === this.snapshot?.[part])) return;
     const chunks = chunksOf(snapshot);
     const changed = [...chunks].filter(([name, content]) => !this.stored.has(name) || !isSameList(this.stored.get(name) ?? [], content));
     if (changed.length === 0) return;
@@ -45,5 +48,6 @@ export class HistoryCache {
       }
     });
     this.stored = chunks;
+    this.snapshot = snapshot;
   }
 }

@@ -4,10 +4,11 @@ import type {FoundLines, LineFinder, LineOrder} from '../types/LineFinder';
 import type {RouteChange, WorkerAnswer, WorkerOrder} from '../types/workerMessages';
 import {findInSlices} from './findInSlices';
 import {unpackLines} from './packedLines';
+import {packRoutes} from './packedRoutes';
 
 function changeBetween(before: readonly Route[], after: readonly Route[]): RouteChange {
   const {at, removed, added} = differenceOf(before, after, (a, b) => a.id === b.id && a.line === b.line);
-  return {at, removedCount: removed.length, added: added.map(({id, type, line}) => ({id, type, line}))};
+  return {at, removedCount: removed.length, added: packRoutes(added)};
 }
 
 /** Works on a thread of its own, which has its own copy of the routes. */

@@ -4,11 +4,12 @@ import type {LineQuery} from '../types/LineFinder';
 import type {RouteChange, WorkerAnswer, WorkerOrder} from '../types/workerMessages';
 import {linesFor} from './linesFor';
 import {packLine} from './packedLines';
+import {unpackRoutes} from './packedRoutes';
 
 let query: LineQuery = {index: new RouteIndex([])};
 
 const changed = (index: RouteIndex, {at, removedCount, added}: RouteChange): RouteIndex =>
-  new RouteIndex(spliced(index.routes, at, removedCount, added), index);
+  new RouteIndex(spliced(index.routes, at, removedCount, unpackRoutes(added)), index);
 
 globalThis.onmessage = ({data: {serial, view, routes, choice}}: MessageEvent<WorkerOrder>): void => {
   query = {...query, ...choice, view, index: routes ? changed(query.index, routes) : query.index};

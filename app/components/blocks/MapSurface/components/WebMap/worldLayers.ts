@@ -1,12 +1,9 @@
-import type {ExpressionSpecification, LayerSpecification} from 'maplibre-gl';
+import type {LayerSpecification} from 'maplibre-gl';
 import type {MapColors} from '../../utils/mapColors';
 
-/** The bundled coasts are right to a few kilometres. Between these zooms they fade away, before they can put a street in the sea. */
+/** The bundled coasts are right to a few kilometres. Between these zooms the paper covers them, before they can put a street in the sea. */
 const COAST_SHARP = 7;
 const COAST_GONE = 8.5;
-
-const byZoom = (far: string | number, near: string | number): ExpressionSpecification =>
-  ['interpolate', ['linear'], ['zoom'], COAST_SHARP, far, COAST_GONE, near];
 
 export const LABEL_FONT = ['system-ui'];
 
@@ -15,21 +12,19 @@ export const gridImageOf = (colors: MapColors): string => `grid ${colors.grid}`;
 /** From afar, land and sea. Close up, squared paper that moves with the map, so that a pan can be felt. */
 export function worldLayers(colors: MapColors): LayerSpecification[] {
   const world = {source: 'world', maxzoom: COAST_GONE};
-  const water = byZoom(colors.water, colors.land);
-  const grid = {'background-pattern': gridImageOf(colors), 'background-opacity': byZoom(0, 1)};
+  const {water} = colors;
   return [
-    {id: 'world-sea', type: 'background', paint: {'background-color': water}},
+    {id: 'world-sea', type: 'background', maxzoom: COAST_GONE, paint: {'background-color': water}},
     {...world, 'id': 'world-land', 'type': 'fill', 'source-layer': 'land', 'paint': {'fill-color': colors.land}},
     {...world, 'id': 'world-lakes', 'type': 'fill', 'source-layer': 'lakes', 'paint': {'fill-color': water}},
     {...world, 'id': 'world-rivers', 'type': 'line', 'source-layer': 'rivers', 'minzoom': 3, 'paint': {'line-color': water}},
+    {...world, 'id': 'world-borders', 'type': 'line', 'source-layer': 'borders', 'paint': {'line-color': colors.border, 'line-width': 0.75}},
     {
-      ...world,
-      'id': 'world-borders',
-      'type': 'line',
-      'source-layer': 'borders',
-      'paint': {'line-color': colors.border, 'line-width': 0.75, 'line-opacity': byZoom(1, 0)},
+      id: 'world-grid',
+      type: 'background',
+      minzoom: COAST_SHARP,
+      paint: {'background-pattern': gridImageOf(colors), 'background-opacity': ['interpolate', ['linear'], ['zoom'], COAST_SHARP, 0, COAST_GONE, 1]},
     },
-    {id: 'world-grid', type: 'background', minzoom: COAST_SHARP, paint: grid},
   ];
 }
 
