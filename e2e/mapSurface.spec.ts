@@ -78,6 +78,21 @@ test('dragging the map by a pin does not press it, and the wheel zooms over it',
   await expect(mapPins(page)).toHaveCount(1);
 });
 
+test('the scale bar follows the zoom, and the pins the style', async ({page, member}) => {
+  await signIn(page, member);
+  const scale = page.getByText(/^[\d,]+ k?m$/).last();
+  const face = mapPins(page).locator('span');
+  await zoomMapTo(page, 14);
+  await expect(scale).toHaveText('500 m');
+  await zoomMapTo(page, 12);
+  await expect(scale).toHaveText('2 km');
+
+  await expect(face).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  await tap(page, 'Switch to the night map');
+  await expect(face).not.toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  await expect(face).toHaveText('2');
+});
+
 test('without WebGL the map says so, and its routes and pins still work', async ({page, member}) => {
   await page.addInitScript(() => {
     const {getContext} = HTMLCanvasElement.prototype;

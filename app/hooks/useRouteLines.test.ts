@@ -13,9 +13,9 @@ function showLines() {
     initialProps: {routes},
   });
   const showView = (next) => act(() => result.current[1](next));
-  expect(result.current[0]).toEqual({all: [], lit: []});
+  expect(result.current[0].latest()).toEqual({all: [], lit: []});
   showView(view);
-  return {lines: () => result.current[0], showView, rerender};
+  return {lines: () => result.current[0].latest(), showView, rerender};
 }
 
 beforeEach(() => jest.useFakeTimers());

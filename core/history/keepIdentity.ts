@@ -1,4 +1,5 @@
-export const isSameList = (a: unknown[], b: unknown[]): boolean => a.length === b.length && a.every((item, index) => item === b[index]);
+export const isSameList = (a: readonly unknown[], b: readonly unknown[]): boolean =>
+  a.length === b.length && a.every((item, index) => item === b[index]);
 
 /** The earlier list if it holds the very same items, so that nothing derived from it is rebuilt. */
 export const keepList = <Item>(before: Item[], after: Item[]): Item[] => isSameList(before, after) ? before : after;

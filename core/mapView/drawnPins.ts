@@ -3,22 +3,21 @@ import type {FannedStart, Pin, PinIndex} from '../clustering/pinTypes';
 import {toScreen, type Viewport} from '../geo/mercator';
 import {type Chosen, isSameZoom} from './choice';
 
-export type DrawnPins = {pins: readonly Pin[]; fan: readonly FannedStart[]};
+type DrawnPins = {pins: readonly Pin[]; fan: readonly FannedStart[]};
 
 const NO_FAN: readonly FannedStart[] = [];
 
 /** A fan is laid out for one zoom and would overlap itself at a lower one, so it opens when the camera gets there. */
+export const fanAt = (chosen: Chosen | null, zoom: number): readonly FannedStart[] =>
+  chosen?.fan.length && isSameZoom(chosen.zoom, zoom) ? chosen.fan : NO_FAN;
+
 export function drawnPins(index: PinIndex, view: Viewport, chosen: Chosen | null): DrawnPins {
   const pins = index.pinsIn(view);
-  if (!chosen?.fan.length || !isSameZoom(chosen.zoom, view.zoom)) return {pins, fan: NO_FAN};
-  const hidden = new Set(pinsUnderFan(pins, chosen.fan, view));
-  return {pins: pins.filter((pin) => !hidden.has(pin)), fan: chosen.fan};
+  const fan = fanAt(chosen, view.zoom);
+  if (fan.length === 0) return {pins, fan};
+  const hidden = new Set(pinsUnderFan(pins, fan, view));
+  return {pins: pins.filter((pin) => !hidden.has(pin)), fan};
 }
-
-/** For two views of one index. */
-export const looksTheSame = (a: DrawnPins, b: DrawnPins): boolean => a.fan === b.fan
-  && a.pins.length === b.pins.length
-  && a.pins.every((pin, i) => pin.id === b.pins[i]!.id && pin.count === b.pins[i]!.count);
 
 /** The entries whose pins are on screen. */
 export function idsInView(index: PinIndex, view: Viewport): Set<string> {

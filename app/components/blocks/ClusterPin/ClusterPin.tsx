@@ -1,32 +1,28 @@
-import {pinCountText} from '@journal/core/clustering/pinText';
 import {type FC, use} from 'react';
-import {colorOfKind} from '@/components/blocks/MapSurface/utils/lookOfLine';
-import {MAP_COLORS} from '@/components/blocks/MapSurface/utils/mapColors';
+import {Text, View} from 'react-native';
+import Svg, {Circle} from 'react-native-svg';
 import {MapStyleContext} from '@/components/blocks/MapSurface/utils/MapStyleContext';
-import {Dial} from './components/Dial/Dial';
-import {TURN} from './components/Dial/dialLook';
-import {ringArcs, type TypeCounts} from './ringArcs';
+import {CENTRE_RADIUS, type ClusterFace, dialOf, EDGE, RADIUS, RING_WIDTH, SIZE, TURN} from './dialLook';
 
-const GAP = 1.5 / TURN;
-const FONT_SIZES = [17, 16, 14, 12];
-
-type ClusterPinProps = {count: number; typeCounts: TypeCounts; isChosen?: boolean};
-
-/** A marker's face: the count, in a ring divided by kind. The chosen cluster is drawn in reverse. */
-export const ClusterPin: FC<ClusterPinProps> = ({count, typeCounts, isChosen = false}) => {
-  const mapStyle = use(MapStyleContext);
-  const {pin, ink} = MAP_COLORS[mapStyle];
-  const arcs = ringArcs(typeCounts);
-  const gap = arcs.length > 1 ? GAP : 0;
-  const text = pinCountText(count);
-
+export const ClusterPin: FC<ClusterFace> = (face) => {
+  const {arcs, discColor, centreColor, text, textStyle} = dialOf(face, use(MapStyleContext));
   return (
-    <Dial
-      arcs={arcs.map(({type, start, share}) => ({color: colorOfKind(type, mapStyle), start: start + gap / 2, share: share - gap}))}
-      discColor={pin}
-      centreColor={isChosen ? ink : pin}
-      text={text}
-      textStyle={{color: isChosen ? pin : ink, fontSize: FONT_SIZES[text.length - 1]}}
-    />
+    <View className="items-center justify-center rounded-full" style={{width: SIZE, height: SIZE, backgroundColor: discColor, boxShadow: EDGE}}>
+      <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`} style={{position: 'absolute'}}>
+        {centreColor !== discColor && <Circle r={CENTRE_RADIUS} fill={centreColor} />}
+        {arcs.map(({color, start, share}) => (
+          <Circle
+            key={color}
+            r={RADIUS}
+            fill="none"
+            stroke={color}
+            strokeWidth={RING_WIDTH}
+            strokeDasharray={[share * TURN, TURN]}
+            transform={`rotate(${360 * start - 90})`}
+          />
+        ))}
+      </Svg>
+      <Text allowFontScaling={false} className="font-figure" style={textStyle}>{text}</Text>
+    </View>
   );
 };

@@ -1,10 +1,9 @@
 import type {FC} from 'react';
 import {View} from 'react-native';
 import {Icon} from '@/components/blocks/Icon/Icon';
-import {DISC, ICON_SIZE, type IconPinProps, SHADOW} from './iconPinLook';
+import {DISC, ICON_SIZE, type IconFace, SHADOW} from './iconPinLook';
 
-/** A marker's face: a white icon on a coloured disc. */
-export const IconPin: FC<IconPinProps> = ({icon, color}) => (
+export const IconPin: FC<IconFace> = ({icon, color}) => (
   <View className={DISC} style={{backgroundColor: color, boxShadow: SHADOW}}>
     <Icon name={icon} size={ICON_SIZE} tone="white" />
   </View>

@@ -1,7 +1,7 @@
 import {act, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import {createRef} from 'react';
-import {Platform, Text} from 'react-native';
+import {Platform} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {captureRef} from 'react-native-view-shot';
 import {nativeMaps} from '@/testing/maps/MapsStandIn';
@@ -18,7 +18,8 @@ const isApple = Platform.OS === 'ios';
 const HOME = {lat: -31.92, lng: 115.8};
 const START = {...HOME, zoom: 15};
 const east = (steps: number) => ({...HOME, lng: HOME.lng + steps / 1000});
-const pin = (id: string, position = HOME, more = {}) => ({id, position, face: <Text>{id}</Text>, faceKey: id, label: id, ...more});
+const faceOf = (count: number) => ({count, typeCounts: {walk: count}});
+const pin = (id: string, position = HOME, more = {}) => ({id, position, face: faceOf(5), label: id, ...more});
 const line = (id: string, more = {}): MapLine => ({id, kind: 'walk', points: [HOME, east(1)], ...more});
 const near = (values: object, digits = 5) => Object.fromEntries(Object.entries(values).map(([key, value]) => [key, expect.closeTo(value, digits)]));
 const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -138,7 +139,19 @@ describe('markers', () => {
     expect(markerMountCount()).toBe(4);
   });
 
-  test('a face is centred in a fixed square, and redrawn only when its key or the style changes', async () => {
+  test('those that follow the camera are asked for once a view, and told where the zoom came from', async () => {
+    const [a, b] = [pin('a'), pin('b', east(1))];
+    const markers = jest.fn(({zoom}) => zoom > 15.5 ? [a, b] : [a]);
+    const glideFrom = jest.fn();
+    const {update} = await show({markers, glideFrom});
+    await moveMap({zoom: 16});
+    update({ownPosition: HOME});
+    expect(mapPins().map(({label}) => label)).toEqual(['a', 'b']);
+    expect(markers.mock.calls).toMatchObject([[near({zoom: 15})], [near({zoom: 16})]]);
+    expect(glideFrom.mock.lastCall).toMatchObject(['b', near({zoom: 16}), 15]);
+  });
+
+  test('a face is centred in a fixed square, and redrawn only when it or the style changes', async () => {
     const {update} = await show({markers: [pin('a')]});
     const marker = nativeMaps.markerMounts[0]!;
     expect(marker.props).toMatchObject({anchor: {x: 0.5, y: 0.5}, tracksViewChanges: false});
@@ -146,8 +159,8 @@ describe('markers', () => {
     marker.redraws = 0;
     update({markers: [pin('a')], ownPosition: HOME});
     expect(marker.redraws).toBe(0);
-    update({markers: [pin('a', HOME, {faceKey: 'six'})]});
-    update({markers: [pin('a', HOME, {faceKey: 'six'})], mapStyle: 'night'});
+    update({markers: [pin('a', HOME, {face: faceOf(6)})]});
+    update({markers: [pin('a', HOME, {face: faceOf(6)})], mapStyle: 'night'});
     expect(marker.redraws).toBe(2);
   });
 
@@ -173,10 +186,10 @@ describe('markers', () => {
 
     update({markers: []});
     expect(mapPins()).toEqual([]);
-    expect(screen.getByText('a')).toBeOnTheScreen();
+    expect(screen.getByText('5')).toBeOnTheScreen();
     await wait(GLIDE_MS + 20);
     expect(nativeMaps.markerMounts[0]!.trail.at(-1)!.longitude).toBe(HOME.lng);
-    expect(screen.queryByText('a')).toBeNull();
+    expect(screen.queryByText('5')).toBeNull();
   });
 
   test('a pin that comes back while leaving stays', async () => {
@@ -189,13 +202,25 @@ describe('markers', () => {
     expect(nativeMaps.markerMounts.map(({trail}) => trail.at(-1)!.longitude)).toEqual([east(1).lng]);
   });
 
+  test('a pin that leaves a second time has the whole of its second glide', async () => {
+    const {update} = await show({glideTo: () => HOME, markers: [pin('a', east(1))]});
+    update({markers: []});
+    await wait(GLIDE_MS / 2);
+    update({markers: [pin('a', east(1))]});
+    update({markers: []});
+    await wait(GLIDE_MS - 20);
+    expect(screen.getByText('5')).toBeOnTheScreen();
+    await wait(40);
+    expect(screen.queryByText('5')).toBeNull();
+  });
+
   test('with reduced motion pins come and go in place', async () => {
     jest.mocked(useReducedMotion).mockReturnValue(true);
     const {update} = await show({glideFrom: () => HOME, glideTo: () => HOME});
     update({markers: [pin('a', east(1))]});
     expect(nativeMaps.markerMounts[0]!.trail.map(({longitude}) => longitude)).not.toContain(HOME.lng);
     update({markers: []});
-    expect(screen.queryByText('a')).toBeNull();
+    expect(screen.queryByText('5')).toBeNull();
   });
 
   test('the pulse is outside the markers, and hides while the map moves', async () => {

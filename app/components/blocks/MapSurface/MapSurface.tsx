@@ -1,7 +1,7 @@
 import type {MapSize} from '@journal/core/geo/fitView';
 import {toScreen} from '@journal/core/geo/mercator';
 import type {Position} from '@journal/core/geo/position';
-import {type FC, useEffect, useEffectEvent, useImperativeHandle, useRef, useState} from 'react';
+import {type FC, useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, useState} from 'react';
 import {type LayoutChangeEvent, View} from 'react-native';
 import {useReducedMotion} from '@/hooks/useReducedMotion';
 import useLatestCallback from 'use-latest-callback';
@@ -12,7 +12,8 @@ import type {Camera, MapPress, MapSurfaceProps, ViewChange} from './types/MapSur
 import {captureOrGiveUp} from './utils/captureOrGiveUp';
 import {MAP_COLORS} from './utils/mapColors';
 import {MapStyleContext} from './utils/MapStyleContext';
-import {useShownMarkers} from './utils/useShownMarkers';
+import {MarkerFeed} from './utils/MarkerFeed';
+import {useLineFeed} from './utils/useLineFeed';
 import {clampZoom, ViewFeed} from './utils/ViewFeed';
 
 const MOVE_MS = 450;
@@ -24,7 +25,8 @@ export const MapSurface: FC<MapSurfaceProps> = ({ref, initialCamera, mapStyle, .
   const engine = useRef<EngineHandle>(undefined);
   const earlyCamera = useRef<Camera>(undefined);
   const isReduced = useReducedMotion();
-  const [markers, forgetMarker] = useShownMarkers(props.markers, isReduced ? {} : props);
+  const lines = useLineFeed(props.lines);
+  const [markers] = useState(() => new MarkerFeed());
 
   const layOut = ({nativeEvent: {layout: {width, height}}}: LayoutChangeEvent): void => {
     // A hidden tab has no size; it keeps the view that it had.
@@ -42,6 +44,10 @@ export const MapSurface: FC<MapSurfaceProps> = ({ref, initialCamera, mapStyle, .
     announce(feed.latest());
     return unsubscribe;
   }, [feed]);
+
+  const showMarkers = useEffectEvent(({view}: ViewChange) => markers.show(view, isReduced ? {markers: props.markers} : props));
+  useLayoutEffect(() => feed?.subscribe((change) => showMarkers(change)), [feed]);
+  useLayoutEffect(() => feed && showMarkers(feed.latest()), [feed, props.markers]);
 
   const moveTo = useLatestCallback((camera: Camera, {isInstant = false} = {}) => {
     if (engine.current) engine.current.moveTo({...camera, zoom: clampZoom(camera.zoom)}, isInstant || isReduced ? 0 : MOVE_MS);
@@ -65,14 +71,13 @@ export const MapSurface: FC<MapSurfaceProps> = ({ref, initialCamera, mapStyle, .
             ref={engine}
             label={props.label}
             mapStyle={mapStyle}
-            lines={props.lines}
+            lines={lines}
             dots={props.dots ?? NO_DOTS}
             markers={markers}
             ownPosition={props.ownPosition}
             isStill={props.isStill ?? false}
             bottomInset={props.bottomInset ?? 0}
             onMarkerPress={onMarkerPress}
-            onMarkerGone={forgetMarker}
             onPress={onPress}
             onLongPress={onLongPress}
           />

@@ -1,10 +1,10 @@
 import {type FC, useImperativeHandle, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
+import {SLATE} from '@/components/blocks/IconPin/iconPinLook';
 import {MapSurface} from '@/components/blocks/MapSurface/MapSurface';
 import type {MapMarker} from '@/components/blocks/MapSurface/types/MapMarker';
 import type {MapHandle} from '@/components/blocks/MapSurface/types/MapSurfaceProps';
-import {TagPin} from '@/components/blocks/TagPin/TagPin';
 import {useAccount} from '@/hooks/useAccount';
 import type {PathMapProps} from './types/PathMapProps';
 import {drawingOfPath} from './utils/drawingOfPath';
@@ -22,8 +22,7 @@ export const PathMap: FC<PathMapProps> = ({ref, segments, kind, tags = [], isLiv
   const markers = tags.map(({id, lat, lng, label, photoUrl}): MapMarker => ({
     id,
     position: {lat, lng},
-    face: <TagPin hasPhoto={photoUrl !== undefined} />,
-    faceKey: photoUrl ?? '',
+    face: {icon: photoUrl === undefined ? 'tag' : 'camera', color: SLATE},
     label: `Tag: ${label}`,
   }));
 

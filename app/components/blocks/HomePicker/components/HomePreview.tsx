@@ -1,9 +1,9 @@
 import type {Position} from '@journal/core/geo/position';
 import {type FC, useEffect, useMemo, useRef} from 'react';
 import {View} from 'react-native';
-import {IconPin} from '@/components/blocks/IconPin/IconPin';
 import {MapSurface} from '@/components/blocks/MapSurface/MapSurface';
 import type {MapLine} from '@/components/blocks/MapSurface/types/MapLine';
+import type {MapMarker} from '@/components/blocks/MapSurface/types/MapMarker';
 import type {Camera, MapHandle} from '@/components/blocks/MapSurface/types/MapSurfaceProps';
 import {useAccount} from '@/hooks/useAccount';
 import {usePalette} from '@/hooks/usePalette';
@@ -20,7 +20,7 @@ export const HomePreview: FC<{position: Position | null}> = ({position}) => {
   useEffect(() => map.current?.moveTo(camera, {isInstant: true}), [camera]);
 
   const markers = useMemo(
-    () => position ? [{id: 'home', position, label: 'Home', faceKey: accent, face: <IconPin icon="home" color={accent} />}] : [],
+    (): MapMarker[] => position ? [{id: 'home', position, label: 'Home', face: {icon: 'home', color: accent}}] : [],
     [position, accent],
   );
   return (

@@ -1,13 +1,12 @@
 import type {Position} from '@journal/core/geo/position';
-import type {ReactNode} from 'react';
+import type {ClusterFace} from '@/components/blocks/ClusterPin/dialLook';
+import type {IconFace} from '@/components/blocks/IconPin/iconPinLook';
 
 export type MapMarker = {
   id: string;
   position: Position;
   /** Centred on the position, in a square of MARKER_SIZE. */
-  face: ReactNode;
-  /** The face is redrawn only when this changes. */
-  faceKey: string;
+  face: IconFace | ClusterFace;
   /** What a screen reader says. */
   label: string;
   /** Higher layers cover lower ones. The default is 0. */

@@ -3,6 +3,7 @@ import type {ScreenPoint, Viewport} from '@journal/core/geo/mercator';
 import type {Position} from '@journal/core/geo/position';
 import type {MapStyle} from '@journal/core/members/memberSchemas';
 import type {Ref} from 'react';
+import type {Feed} from '@/utils/Feed/Feed';
 import type {MapDot} from './MapDot';
 import type {MapLine} from './MapLine';
 import type {MapMarker} from './MapMarker';
@@ -33,13 +34,15 @@ export type MapSurfaceProps = {
   /** Read once, when the map has its size. A resting view change follows. */
   initialCamera: Camera | ((size: MapSize) => Camera);
   mapStyle: MapStyle;
-  lines: readonly MapLine[];
+  /** Lines that follow the camera come as a feed, so that they change without a render. */
+  lines: readonly MapLine[] | Feed<readonly MapLine[]>;
   dots?: readonly MapDot[];
-  markers: readonly MapMarker[];
+  /** A function is asked at every frame of the camera. It gives the same object for a marker that has not changed. */
+  markers: readonly MapMarker[] | ((view: Viewport) => readonly MapMarker[]);
   /** Asked when a marker joins the list; without an answer it appears in place. */
-  glideFrom?: (markerId: string) => Position | undefined;
+  glideFrom?: (markerId: string, view: Viewport, zoomBefore: number) => Position | undefined;
   /** Asked when a marker leaves the list; without an answer it goes at once. */
-  glideTo?: (markerId: string) => Position | undefined;
+  glideTo?: (markerId: string, view: Viewport) => Position | undefined;
   ownPosition?: Position | null;
   /** A still map cannot be panned or zoomed; its markers can be pressed. */
   isStill?: boolean;

@@ -15,26 +15,23 @@ function between(from: Position, to: Position, share: number): Position {
  */
 export class Glider {
   shownAt: Position;
-  private goal: Pick<ShownMarker, 'position' | 'isLeaving'>;
+  private goal: Position;
   private frame = 0;
 
   constructor({glideFrom, position}: ShownMarker, private readonly place: (position: Position) => void) {
-    this.shownAt = glideFrom ?? position;
-    this.goal = {position: this.shownAt};
+    this.shownAt = this.goal = glideFrom ?? position;
   }
 
-  follow(marker: ShownMarker, isInstant: boolean, onGone: (id: string) => void): void {
-    const {position: to, isLeaving} = marker;
+  glideTo(to: Position, isInstant: boolean): void {
     const {goal, shownAt: from} = this;
-    if (to.lat === goal.position.lat && to.lng === goal.position.lng && isLeaving === goal.isLeaving) return;
-    this.goal = marker;
+    if (to.lat === goal.lat && to.lng === goal.lng) return;
+    this.goal = to;
     this.stop();
     const startedAt = Date.now();
     const step = (): void => {
       const time = isInstant ? 1 : (Date.now() - startedAt) / GLIDE_MS;
       this.place(this.shownAt = time < 1 ? between(from, to, 1 - (1 - time) ** 3) : to);
       if (time < 1) this.frame = requestAnimationFrame(step);
-      else if (isLeaving) onGone(marker.id);
     };
     step();
   }

@@ -2,6 +2,7 @@ import {cutAtDateLine} from '@journal/core/lines/dateLine';
 import {type FC, memo, useMemo} from 'react';
 import {PixelRatio, Platform} from 'react-native';
 import {Polyline} from 'react-native-maps';
+import {useFeed} from '@/hooks/useFeed';
 import type {MapEngineProps} from '../../types/MapEngineProps';
 import {DASH} from '../../utils/lookOfLine';
 import {type PlacedStroke, strokesOf} from '../../utils/strokesOf';
@@ -29,5 +30,8 @@ const PhoneStroke: FC<Omit<PlacedStroke, 'key'>> = ({points, color, width, isDas
 
 const SteadyStroke = memo(PhoneStroke);
 
-export const PhoneLines: FC<Pick<MapEngineProps, 'lines' | 'mapStyle'>> = ({lines, mapStyle}) =>
-  useMemo(() => strokesOf(lines, mapStyle, MAX_POLYLINES).map(({key, ...stroke}) => <SteadyStroke key={key} {...stroke} />), [lines, mapStyle]);
+export const PhoneLines: FC<Pick<MapEngineProps, 'lines' | 'mapStyle'>> = ({lines: feed, mapStyle}) => {
+  const lines = useFeed(feed);
+  const strokes = useMemo(() => strokesOf(lines, mapStyle, MAX_POLYLINES), [lines, mapStyle]);
+  return useMemo(() => strokes.map(({key, ...stroke}) => <SteadyStroke key={key} {...stroke} />), [strokes]);
+};

@@ -12,7 +12,7 @@ import {FaceMarker} from './FaceMarker';
 import {GOOGLE_STYLES} from './googleStyles';
 import {PhoneCamera} from './PhoneCamera';
 import {PhoneLines} from './PhoneLines';
-import {PhonePin} from './PhonePin';
+import {PhonePins} from './PhonePins';
 import {fromLatLng, googleCameraOf, regionOf} from './regions';
 import {RippleOverlay} from './RippleOverlay';
 
@@ -84,7 +84,7 @@ export const PhoneMap: FC<MapEngineProps> = ({ref, feed, mapStyle, ownPosition, 
           </FaceMarker>
         ))}
         {ownPosition && <FaceMarker position={ownPosition} size={28} faceKey="own" zIndex={LAYERS.ownPosition}><OwnDot /></FaceMarker>}
-        {props.markers.map((marker) => <PhonePin key={marker.id} marker={marker} onPress={pressMarker} onGone={props.onMarkerGone} />)}
+        <PhonePins markers={props.markers} onPress={pressMarker} />
       </MapView>
       {ownPosition && <RippleOverlay feed={feed} position={ownPosition} />}
     </View>

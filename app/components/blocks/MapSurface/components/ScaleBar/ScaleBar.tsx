@@ -5,6 +5,7 @@ import {MAP_COLORS} from '../../utils/mapColors';
 import {MapStyleContext} from '../../utils/MapStyleContext';
 import {scaleOf} from '../../utils/scaleOf';
 import type {ViewFeed} from '../../utils/ViewFeed';
+import {BRACKET, FIGURE, PLATE} from './scaleBarLook';
 
 export const ScaleBar: FC<{feed: ViewFeed}> = ({feed}) => {
   const units = useUnits();
@@ -13,9 +14,9 @@ export const ScaleBar: FC<{feed: ViewFeed}> = ({feed}) => {
   const label = useSyncExternalStore(feed.subscribe, () => scaleOf(feed.view, units).label);
   const width = useSyncExternalStore(feed.subscribe, () => scaleOf(feed.view, units).width);
   return (
-    <View aria-hidden className="rounded-control px-3 pb-3" style={{backgroundColor: `${land}cc`}}>
-      <Text className="font-figure text-caption" style={{color}}>{label}</Text>
-      <View className="h-5" style={{width, borderColor: color, borderWidth: 1.5, borderTopWidth: 0}} />
+    <View aria-hidden className={PLATE} style={{backgroundColor: `${land}cc`}}>
+      <Text className={FIGURE} style={{color}}>{label}</Text>
+      <View style={{...BRACKET, width, borderColor: color}} />
     </View>
   );
 };

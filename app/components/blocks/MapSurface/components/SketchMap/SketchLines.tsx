@@ -2,6 +2,7 @@ import {toScreen, type Viewport, worldWidthPx} from '@journal/core/geo/mercator'
 import type {Position} from '@journal/core/geo/position';
 import type {FC} from 'react';
 import Svg, {Circle, Path} from 'react-native-svg';
+import {useFeed} from '@/hooks/useFeed';
 import {DOT_RADIUS, DOT_RIM} from '../../types/MapDot';
 import type {MapEngineProps} from '../../types/MapEngineProps';
 import {DASH} from '../../utils/lookOfLine';
@@ -20,7 +21,7 @@ type SketchLinesProps = Pick<MapEngineProps, 'lines' | 'dots' | 'mapStyle'> & {v
 
 export const SketchLines: FC<SketchLinesProps> = ({view, lines, dots, mapStyle}) => {
   // Lines that look alike share one path, so that hundreds of routes are a handful of views.
-  const strokes = strokesOf(lines, mapStyle);
+  const strokes = strokesOf(useFeed(lines), mapStyle);
   const traces = new Map<string, {stroke: typeof strokes[number]; parts: string[]}>();
   for (const stroke of strokes) {
     const look = `${stroke.order} ${stroke.color} ${stroke.width}`;

@@ -1,5 +1,6 @@
 import {toScreen} from '@journal/core/geo/mercator';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Feed} from '@/utils/Feed/Feed';
 import {ViewFeed} from '../../utils/ViewFeed';
 import {SketchMap} from './SketchMap';
 
@@ -11,8 +12,8 @@ const HOME = {lat: -31.92, lng: 115.8};
 function show() {
   const size = {width: 400, height: 600};
   const feed = new ViewFeed({...HOME, zoom: 15}, size);
-  const on = {onPress: jest.fn(), onLongPress: jest.fn(), onMarkerPress: jest.fn(), onMarkerGone: jest.fn()};
-  const drawing = {lines: [], dots: [], markers: [], mapStyle: 'standard'} as const;
+  const on = {onPress: jest.fn(), onLongPress: jest.fn(), onMarkerPress: jest.fn()};
+  const drawing = {lines: new Feed([]), dots: [], markers: new Feed([]), mapStyle: 'standard'} as const;
   render(<SketchMap ref={null} label="Map" reason="No streets" feed={feed} size={size} isStill={false} bottomInset={0} {...drawing} {...on} />);
   return {feed, ...on};
 }

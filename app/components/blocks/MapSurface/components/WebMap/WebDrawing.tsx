@@ -13,11 +13,14 @@ export const WebDrawing: FC<WebDrawingProps> = ({map, lines, dots, mapStyle}) =>
 
   // Sent with the render, so that the worker has the lines before the map's next frame.
   useLayoutEffect(() => {
-    const changes = lineChanges(drawn.current, {lines, mapStyle});
-    drawn.current = {lines, mapStyle};
-    if (changes.add.length + changes.remove.length === 0) return;
-    markBusy(map);
-    map.getSource<GeoJSONSource>('lines')?.updateData(changes);
+    const draw = (): void => {
+      const changes = lineChanges(drawn.current, drawn.current = {lines: lines.latest(), mapStyle});
+      if (changes.add.length + changes.remove.length === 0) return;
+      markBusy(map);
+      map.getSource<GeoJSONSource>('lines')?.updateData(changes);
+    };
+    draw();
+    return lines.subscribe(draw);
   }, [map, lines, mapStyle]);
 
   useEffect(() => {

@@ -56,7 +56,7 @@ export const WebMap: FC<WebMapProps> = ({ref, feed, size, mapStyle, ...props}) =
     <>
       <div ref={attach} aria-busy style={{'--map-focus': colors.ink, 'isolation': 'isolate'} as CSSProperties} />
       {map && isStyled && <WebDrawing map={map} lines={props.lines} dots={props.dots} mapStyle={mapStyle} />}
-      {map && <WebMarkers {...props} map={map} feed={feed} />}
+      {map && <WebMarkers {...props} map={map} feed={feed} mapStyle={mapStyle} />}
       {map && isStyled && <WebGround map={map} feed={feed} mapStyle={mapStyle} bottomInset={props.bottomInset} />}
     </>
   );

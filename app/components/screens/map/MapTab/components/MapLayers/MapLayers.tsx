@@ -1,5 +1,6 @@
+import type {Viewport} from '@journal/core/geo/mercator';
 import type {Chosen} from '@journal/core/mapView/choice';
-import {type FC, useMemo} from 'react';
+import {type FC, useCallback} from 'react';
 import {MapSurface} from '@/components/blocks/MapSurface/MapSurface';
 import type {MapSurfaceProps} from '@/components/blocks/MapSurface/types/MapSurfaceProps';
 import {useAccount} from '@/hooks/useAccount';
@@ -21,13 +22,13 @@ type MapLayersProps = Pick<MapSurfaceProps, 'initialCamera'> & {
 /** A location tick renders from here down, with the very same pins and lines. */
 const SurfaceWithPosition: FC<MapSurfaceProps> = (props) => <MapSurface {...props} ownPosition={useOwnPosition()} />;
 
-/** A camera change renders from here down. */
+/** A camera change renders nothing here: the map asks for its markers, and is fed its lines. */
 const PinsAndLines: FC<MapLayersProps & {favourites: FavouritePins}> = ({content, chosen, camera, actions, initialCamera, favourites}) => {
   const {surfaceRef, follow} = camera;
   const {mapStyle} = useAccount();
-  const {markers, fan, pinOf, glideFrom, glideTo, showView} = useMarkers(content, chosen);
-  const {lines, followView} = useLines(content, chosen, fan);
-  const allMarkers = useMemo(() => [...favourites.markers, ...markers], [favourites.markers, markers]);
+  const {markersIn, pinOf, glideFrom, glideTo} = useMarkers(content, chosen);
+  const {lines, followView} = useLines(content, chosen);
+  const allMarkersIn = useCallback((view: Viewport) => favourites.markers.concat(markersIn(view)), [favourites.markers, markersIn]);
   return (
     <SurfaceWithPosition
       ref={surfaceRef}
@@ -35,18 +36,17 @@ const PinsAndLines: FC<MapLayersProps & {favourites: FavouritePins}> = ({content
       initialCamera={initialCamera}
       mapStyle={mapStyle}
       lines={lines}
-      markers={allMarkers}
+      markers={allMarkersIn}
       glideFrom={glideFrom}
       glideTo={glideTo}
       onViewChange={(change) => {
         follow(change);
         actions.followView(change);
-        showView(change);
         followView(change);
         favourites.followView(change);
       }}
       onMarkerPress={(markerId) => {
-        const pin = pinOf(markerId);
+        const pin = pinOf(markerId, camera.currentView());
         if (pin) actions.pressPin(pin);
         else favourites.pressMarker(markerId);
       }}

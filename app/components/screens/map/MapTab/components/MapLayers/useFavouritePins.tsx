@@ -4,7 +4,7 @@ import type {Favourite} from '@journal/core/places/placeSchemas';
 import {MOST_PLACE_PINS, placesToPin} from '@journal/core/places/placesToPin';
 import {type NavigationProp, type RouteProp, useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import {type ReactNode, useEffect, useEffectEvent, useMemo, useState} from 'react';
-import {IconPin} from '@/components/blocks/IconPin/IconPin';
+import {SLATE} from '@/components/blocks/IconPin/iconPinLook';
 import type {MapMarker} from '@/components/blocks/MapSurface/types/MapMarker';
 import type {MapPress, ViewChange} from '@/components/blocks/MapSurface/types/MapSurfaceProps';
 import {FavouriteSheet} from '@/components/screens/favourites/FavouriteSheet/FavouriteSheet';
@@ -21,11 +21,10 @@ export type FavouritePins = {
   pressLong: (press: MapPress) => void;
 };
 
-const FACE = <IconPin icon="star" color="#3f4756" />;
 const SPOT_ZOOM = 15;
 
 const markerOf = ({id, name, lat, lng}: Favourite): MapMarker =>
-  ({id, position: {lat, lng}, label: `Favourite: ${name}`, face: FACE, faceKey: '', layer: -1});
+  ({id, position: {lat, lng}, label: `Favourite: ${name}`, face: {icon: 'star', color: SLATE}, layer: -1});
 
 /** Favourites are no part of the clusters. They lie under the pins of activities, and are asked for only once the map is up. */
 export function useFavouritePins(camera: MapCamera, onJump: () => void): FavouritePins {
