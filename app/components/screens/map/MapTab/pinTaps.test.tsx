@@ -5,7 +5,7 @@ import {BackHandler} from 'react-native';
 import {answerAlert} from '@/testing/answerAlert';
 import {SERVER_URL, tap} from '@/testing/launchApp';
 import {nativeMaps} from '@/testing/maps/MapsStandIn';
-import {mapPins, mapPolylines, mapView, markerMountCount, moveMap, pressMap} from '@/testing/nativeMap';
+import {mapPins, mapPolylines, mapView, markerMountCount, moveMap, pressMap, topMap} from '@/testing/nativeMap';
 import {phoneLocation} from '@/testing/phoneLocation';
 import {closestPinsPx, goBack, openMap, pinLabels, pinPoints} from './testing/openMap';
 
@@ -141,4 +141,14 @@ test('a pan or zoom remounts no marker that stays in view, and pins never overla
     expect(markerMountCount() - mounts).toBe(arrivals.length);
     expect(closestPinsPx()).toBeGreaterThanOrEqual(40);
   }
+});
+
+test('a zoom changes the pins and lines without rendering the map itself', async () => {
+  await openMap(Array.from({length: 60}, (_, i) => offsetBy(37 * i % 900, 91 * i % 1300)));
+  await moveMap({zoom: 13});
+  const [{props}, pins, lines] = [topMap(), mapPins(), mapPolylines()];
+  await moveMap({zoom: 15});
+  expect(mapPins().length).toBeGreaterThan(pins.length);
+  await waitFor(() => expect(mapPolylines()).not.toEqual(lines));
+  expect(topMap().props === props).toBe(true);
 });

@@ -63,7 +63,8 @@ export function useFavouritePins(camera: MapCamera, onJump: () => void): Favouri
     ),
     followView: ({view, isResting}) => {
       // A few favourites are all drawn, so for them a moving camera renders nothing.
-      if (isResting) setRestingView(favourites && favourites.length > MOST_PLACE_PINS ? view : undefined);
+      const culledTo = favourites && favourites.length > MOST_PLACE_PINS ? view : undefined;
+      if (isResting && culledTo !== restingView) setRestingView(culledTo);
     },
     pressMarker: (markerId) => setOpened(favourites?.find(({id}) => id === markerId)),
     pressLong: ({position}) => setNewPlace(position),
