@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   name: 'Activity Tracking Social',
   slug: 'activity-tracking-social',
   scheme: 'activitytracking',
-  version: '0.2.0',
+  version: '0.2.1',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

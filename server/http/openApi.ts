@@ -33,7 +33,7 @@ export async function installOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: {title: 'Activity Tracking Social', version: '0.2.0'},
+      info: {title: 'Activity Tracking Social', version: '0.2.1'},
       components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
       security: [{bearer: []}],
     },
