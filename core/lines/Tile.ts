@@ -4,7 +4,7 @@ import type {PieceStore, Quarters, StoredRoute} from './PieceStore';
 import type {IsTimeUp} from './route';
 import {Sieve} from './Sieve';
 
-/** A tile of this depth is a town's quarter. Sieving deeper first would save later zooms less than it costs the map's opening. */
+/** A tile of this depth is a few kilometres wide. Sieving deeper first would save later zooms less than it costs the map's opening. */
 const TOWN_DEPTH = 12;
 /** So few pieces are sieved quicker than they are shared out. */
 const FEW_PIECES = 1024;

@@ -4,7 +4,7 @@ import {squaredDistanceToEdge} from './squaredDistanceToEdge';
 /** Half a pixel. */
 const MOST_DRIFT_CELLS = 0.25;
 
-/** Unlinks the knots that a line would pass through anyway. At town zooms they are a third of all. */
+/** Unlinks the knots that a line would pass through anyway. At town zooms they are a quarter of all. */
 export function straightenKnots(knots: readonly Knot[]): void {
   for (let index = 0, count = knots.length; index < count; index++) {
     const knot = knots[index]!;

@@ -12,7 +12,7 @@ import {placeElement} from './placeElement';
 const BLANK = Object.assign(document.createElement('button'), {className: 'map-marker map-pin'});
 BLANK.style.width = BLANK.style.height = `${MARKER_SIZE}px`;
 
-/** One marker's button. A zoom brings dozens at once, and through React they took longer than a frame. */
+/** One marker's button. It is made without React, as a zoom brings dozens at once. */
 export class WebPin {
   readonly button = BLANK.cloneNode() as HTMLButtonElement;
   private readonly glider: Glider;
