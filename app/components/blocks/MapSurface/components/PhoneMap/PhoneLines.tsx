@@ -32,6 +32,8 @@ const SteadyStroke = memo(PhoneStroke);
 
 export const PhoneLines: FC<Pick<MapEngineProps, 'lines' | 'mapStyle'>> = ({lines: feed, mapStyle}) => {
   const lines = useFeed(feed);
-  const strokes = useMemo(() => strokesOf(lines, mapStyle, MAX_POLYLINES), [lines, mapStyle]);
-  return useMemo(() => strokes.map(({key, ...stroke}) => <SteadyStroke key={key} {...stroke} />), [strokes]);
+  return useMemo(
+    () => strokesOf(lines, mapStyle, MAX_POLYLINES).map(({key, ...stroke}) => <SteadyStroke key={key} {...stroke} />),
+    [lines, mapStyle],
+  );
 };

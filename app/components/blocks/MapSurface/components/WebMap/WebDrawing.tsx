@@ -11,10 +11,12 @@ export const WebDrawing: FC<WebDrawingProps> = ({map, lines, dots, mapStyle}) =>
   const drawn = useRef<Drawing>({lines: [], mapStyle});
   const drawnDots = useRef<typeof dots>([]);
 
-  // Sent with the render, so that the worker has the lines before the map's next frame.
+  // Sent at once, so that the worker has the lines before the map's next frame.
   useLayoutEffect(() => {
     const draw = (): void => {
-      const changes = lineChanges(drawn.current, drawn.current = {lines: lines.latest(), mapStyle});
+      const drawing = {lines: lines.latest(), mapStyle};
+      const changes = lineChanges(drawn.current, drawing);
+      drawn.current = drawing;
       if (changes.add.length + changes.remove.length === 0) return;
       markBusy(map);
       map.getSource<GeoJSONSource>('lines')?.updateData(changes);

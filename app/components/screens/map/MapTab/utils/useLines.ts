@@ -38,7 +38,8 @@ export function useLines({routeIndex, routeTypes: types}: IndexedContent, chosen
 
   const followView = ({view, isResting, isByMember}: ViewChange): void => {
     const fanBefore = fanAt(chosen, zoom.current);
-    if (fanAt(chosen, zoom.current = view.zoom) !== fanBefore) draw();
+    zoom.current = view.zoom;
+    if (fanAt(chosen, view.zoom) !== fanBefore) draw();
     steppedAt.current ??= Date.now();
     if (!isResting && !(isByMember && Date.now() - steppedAt.current >= GESTURE_STEP_MS)) return;
     steppedAt.current = isResting ? undefined : Date.now();
