@@ -12,12 +12,11 @@ export const gridImageOf = (colors: MapColors): string => `grid ${colors.grid}`;
 /** From afar, land and sea. Close up, squared paper that moves with the map, so that a pan can be felt. */
 export function worldLayers(colors: MapColors): LayerSpecification[] {
   const world = {source: 'world', maxzoom: COAST_GONE};
-  const {water} = colors;
   return [
-    {id: 'world-sea', type: 'background', maxzoom: COAST_GONE, paint: {'background-color': water}},
+    {id: 'world-sea', type: 'background', maxzoom: COAST_GONE, paint: {'background-color': colors.water}},
     {...world, 'id': 'world-land', 'type': 'fill', 'source-layer': 'land', 'paint': {'fill-color': colors.land}},
-    {...world, 'id': 'world-lakes', 'type': 'fill', 'source-layer': 'lakes', 'paint': {'fill-color': water}},
-    {...world, 'id': 'world-rivers', 'type': 'line', 'source-layer': 'rivers', 'minzoom': 3, 'paint': {'line-color': water}},
+    {...world, 'id': 'world-lakes', 'type': 'fill', 'source-layer': 'lakes', 'paint': {'fill-color': colors.water}},
+    {...world, 'id': 'world-rivers', 'type': 'line', 'source-layer': 'rivers', 'minzoom': 3, 'paint': {'line-color': colors.water}},
     {...world, 'id': 'world-borders', 'type': 'line', 'source-layer': 'borders', 'paint': {'line-color': colors.border, 'line-width': 0.75}},
     {
       id: 'world-grid',

@@ -13,7 +13,7 @@ import {useFavourites} from '@/hooks/useFavourites';
 import type {TabParams} from '@/types/navigation';
 import type {MapCamera} from '../../utils/useMapCamera';
 
-export type FavouritePins = {
+type FavouritePins = {
   markers: readonly MapMarker[];
   sheet: ReactNode;
   followView: (change: ViewChange) => void;
